@@ -1,0 +1,111 @@
+import moment from 'moment';
+import { object, type ObjectShape } from 'yup';
+
+import { FIRST_YEAR, isWorkDate, LAST_YEAR } from './dates';
+import { storedText, storedWon, wholeNumber } from './fieldRules';
+import { documentRules, jobRules, LIMITS, ownerRules, workerName, workerRules } from './formRules';
+import { roundsOf } from './passwordHash';
+import type { Job, Participant, Photo, Profile, TextDocument, Worker } from './records';
+import type { Rules } from './validation';
+
+export const BACKUP_FORMAT = 'worklog-backup';
+export const BACKUP_VERSION = 1;
+
+export const BACKUP_LIMITS = { records: 500_000, stringBytes: 16 * 1024 * 1024, nesting: 16 };
+
+export const LIST_NAMES = ['workers', 'jobs', 'photos', 'participants', 'documents'] as const;
+
+export type ListName = (typeof LIST_NAMES)[number];
+export type Counts = Record<ListName, number>;
+
+export interface ListedRecord {
+  workers: Worker;
+  jobs: Job;
+  photos: Photo;
+  participants: Participant;
+  documents: TextDocument;
+}
+
+export function backupFileName(now: number): string {
+  return `bandal-backup_${moment(now).format('YYYYMMDD-HHmmss')}.json`;
+}
+
+const ISO_INSTANT = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d)$/;
+
+function storedInstant(text: string): string {
+  const day = ISO_INSTANT.exec(text)?.[1];
+  // Date would roll 30 February over into March.
+  const isRealDay = day !== undefined && new Date(day).toJSON()?.startsWith(day);
+  return (isRealDay && new Date(text).toJSON()) || '';
+}
+
+const instant = storedText(storedInstant).matches(ISO_INSTANT, 'This is not a date and time');
+const lowerCase = storedText((text) => text.toLowerCase());
+const uuid = lowerCase.matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'This is not a UUID');
+const dated = { id: uuid, createdAt: instant, updatedAt: instant } satisfies ObjectShape;
+const count = wholeNumber(0);
+
+export const backupHeadRules = object({
+  createdAt: instant,
+  counts: object({
+    workers: count,
+    jobs: count,
+    photos: count,
+    participants: count,
+    documents: count,
+  }),
+});
+
+export const backupProfileRules: Rules<Profile> = ownerRules.shape({
+  passwordHash: lowerCase.test({
+    message: 'This is not a password hash of 1,000 to 100,000 rounds',
+    test: (hash) => roundsOf(hash) >= 1_000 && roundsOf(hash) <= 100_000,
+  }),
+  salt: lowerCase.matches(/^[0-9a-f]{32}$/, 'This is not 16 bytes in hex'),
+  createdAt: instant,
+});
+
+/** The forms' own rules, plus the fields that the app fills in. A file location is never read. */
+export const backupRecordRules: { [List in ListName]: Rules<Omit<ListedRecord[List], 'file'>> } = {
+  workers: workerRules.shape(dated),
+  jobs: jobRules.shape({
+    ...dated,
+    income: storedWon(LIMITS.income),
+    workDate: storedText().test({
+      message: `This is not a date from ${FIRST_YEAR} to ${LAST_YEAR}`,
+      test: isWorkDate,
+    }),
+  }),
+  photos: object({
+    id: uuid,
+    jobId: uuid,
+    width: wholeNumber(1),
+    height: wholeNumber(1),
+    takenAt: instant,
+  }),
+  participants: object({
+    id: uuid,
+    jobId: uuid,
+    workerId: uuid.nullable(),
+    workerNameSnapshot: workerName,
+    laborCost: storedWon(LIMITS.laborCost),
+  }),
+  documents: documentRules.shape(dated),
+};
+
+export const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
+
+// iOS skips characters that are not base64 when it decodes, so the alphabet is checked here.
+function isJpegInBase64(text: string): boolean {
+  return (
+    text.length % 4 === 0 &&
+    text.startsWith(btoa(String.fromCharCode(...JPEG_SIGNATURE))) &&
+    /^[A-Za-z0-9+/]{2,4}={0,2}$/.test(text.slice(-4)) &&
+    !/[^A-Za-z0-9+/]/.test(text.slice(0, -4))
+  );
+}
+
+export const backupImageRules = object({
+  id: uuid,
+  base64: storedText().test({ message: 'This is not a JPEG', test: isJpegInBase64 }),
+});

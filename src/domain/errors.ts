@@ -1,0 +1,46 @@
+/** An error whose words are meant for the user. */
+export class Refusal extends Error {
+  readonly detail: string | undefined;
+
+  constructor(message: string, detail?: string) {
+    super(message);
+    this.detail = detail;
+  }
+}
+
+/** Its words go out of date each second, so screens show the live countdown in its place. */
+export class LockedOut extends Refusal {
+  constructor() {
+    super('Too many tries');
+  }
+}
+
+export interface Failure {
+  message: string;
+  detail?: string;
+}
+
+export const NOT_ENOUGH_STORAGE = 'Not enough storage';
+
+// Matched by words: Android and iOS report the result code in different ways.
+const STORAGE_FULL = /disk is full|ENOSPC|no space left|enough space|out of space|Code=640\b/i;
+
+export function isStorageFull(error: unknown): boolean {
+  return STORAGE_FULL.test(String(error));
+}
+
+const NOT_SAVED: Failure = { message: 'That could not be saved', detail: 'Please try again.' };
+
+/** Words for any error. `otherwise` covers the ones that the user can do nothing specific about. */
+export function explain(error: unknown, otherwise: Failure = NOT_SAVED): Failure {
+  if (error instanceof Refusal) return error;
+  if (isStorageFull(error)) {
+    return { message: NOT_ENOUGH_STORAGE, detail: 'Free some space on this phone and try again.' };
+  }
+  return { ...otherwise };
+}
+
+/** For clean-up that the next sweep repeats: its failure must not undo or hide finished work. */
+export async function tidyUp(step: Promise<unknown>): Promise<void> {
+  await step.catch(() => undefined);
+}

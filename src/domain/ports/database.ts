@@ -1,0 +1,30 @@
+import type { Repositories } from './repositories';
+
+export type Work<Result> = (repositories: Repositories) => Promise<Result>;
+
+/** Work runs one piece at a time in the order given, so each read is consistent. */
+export interface Database {
+  read<Result>(work: Work<Result>): Promise<Result>;
+  /** One transaction, then the change signal. */
+  write<Result>(work: Work<Result>): Promise<Result>;
+  /** One transaction with no signal, for what no list shows: keystrokes, tries, staging. */
+  writeQuietly<Result>(work: Work<Result>): Promise<Result>;
+  onChange(listener: () => void): () => void;
+  close(): Promise<void>;
+}
+
+export type SqlValue = string | number | null;
+
+export interface SqlDriver {
+  /** Runs a script of statements that take no values. */
+  exec(sql: string): Promise<void>;
+  run(sql: string, values: SqlValue[]): Promise<void>;
+  all<Row>(sql: string, values?: SqlValue[]): Promise<Row[]>;
+  close(): Promise<void>;
+}
+
+export interface DatabaseFile {
+  open(): Promise<SqlDriver>;
+  /** Keeps the closed database and its photos under that name, so that the next one is empty. */
+  setAside(name: string): Promise<void>;
+}

@@ -1,0 +1,54 @@
+import type { Departure } from '../lockMachine';
+import type { DatabaseFile } from './database';
+import type { FileExchange, Files } from './files';
+import type { PhotoPicker, PhotoResizer } from './photos';
+
+export interface Clock {
+  /** The wall clock in milliseconds, which the user can set. */
+  now(): number;
+  /** Milliseconds that only go forward, though they may stop while the phone sleeps. */
+  monotonic(): number;
+}
+
+export interface Scheduler {
+  /** Resolves once what is now on screen has been drawn. */
+  afterPaint(): Promise<void>;
+  /** Lets waiting taps and redraws run. */
+  yieldToScreen(): Promise<void>;
+}
+
+export interface Randomness {
+  uuid(): string;
+  hex(bytes: number): string;
+}
+
+export interface Presence {
+  /** Reports each move between background and foreground. System prompts are not a move. */
+  subscribe(listener: (place: 'background' | 'foreground') => void): () => void;
+}
+
+export interface DepartureStore {
+  save(departure: Departure): Promise<void>;
+  load(): Promise<Departure | null>;
+}
+
+export interface ScreenPrivacy {
+  /** True where hiding the app switcher's picture also blocks screenshots. */
+  blocksScreenshots: boolean;
+  apply(allowScreenshots: boolean): Promise<void>;
+}
+
+/** All that the app needs from the phone. */
+export interface Device {
+  databaseFile: DatabaseFile;
+  files: Files;
+  exchange: FileExchange;
+  photoPicker: PhotoPicker;
+  resizePhoto: PhotoResizer;
+  clock: Clock;
+  scheduler: Scheduler;
+  random: Randomness;
+  presence: Presence;
+  departures: DepartureStore;
+  privacy: ScreenPrivacy;
+}

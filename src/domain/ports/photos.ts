@@ -1,0 +1,31 @@
+import type { PixelSize } from '../photoRules';
+
+/** `denied` can be asked again. `blocked` can be changed only in the system's settings. */
+export type CameraAccess = 'granted' | 'unasked' | 'denied' | 'blocked';
+
+export interface PickedPhoto {
+  /** The picker's own copy, never the album's original. */
+  uri: string;
+  exifTime: string | null;
+}
+
+/** Every pick gives no photos when cancelled. */
+export interface PhotoPicker {
+  cameraAccess(): Promise<CameraAccess>;
+  askForCamera(): Promise<CameraAccess>;
+  takePhoto(): Promise<PickedPhoto[] | 'blocked'>;
+  chooseFromAlbum(limit: number): Promise<PickedPhoto[]>;
+  /** What was picked while the system had closed the app. Given once. */
+  interruptedPick(): Promise<PickedPhoto[]>;
+  openSettings(): Promise<void>;
+  discardCopy(uri: string): Promise<void>;
+  /** Removes every working copy that picking, resizing and showing photos left. */
+  discardAllCopies(): Promise<void>;
+}
+
+export interface ResizedPhoto extends PixelSize {
+  uri: string;
+}
+
+/** Makes an upright JPEG with no metadata, as a temporary file. */
+export type PhotoResizer = (uri: string) => Promise<ResizedPhoto>;

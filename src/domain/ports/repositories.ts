@@ -1,0 +1,143 @@
+import type { Counts, ListedRecord, ListName } from '../backupFormat';
+import type { Totals } from '../figures';
+import type { Attempts } from '../lockMachine';
+import type { Period } from '../period';
+import type {
+  DocumentHeading,
+  Instant,
+  Job,
+  JobDraft,
+  JobWithCrew,
+  Participant,
+  Photo,
+  PhotoImport,
+  Profile,
+  TextDocument,
+  WorkDate,
+  Worker,
+} from '../records';
+
+export interface RecordTable<Row> {
+  get(id: string): Promise<Row | null>;
+  /** Adds the row, or overwrites the one with its id. */
+  put(row: Row): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+export interface ProfileRepository {
+  get(): Promise<Profile | null>;
+  put(profile: Profile): Promise<void>;
+  /** Null before setup. */
+  attempts(): Promise<Attempts | null>;
+  setAttempts(attempts: Attempts): Promise<void>;
+}
+
+export type FlagName = 'allowScreenshots' | 'wipeUnfinished' | 'pickingForJob';
+
+/** Facts about this phone. They are in no backup. */
+export interface FlagRepository {
+  get(name: FlagName): Promise<string | null>;
+  set(name: FlagName, value: string | null): Promise<void>;
+}
+
+export interface WorkerRepository extends RecordTable<Worker> {
+  list(): Promise<Worker[]>;
+  jobCount(id: string): Promise<number>;
+}
+
+export interface JobRepository extends RecordTable<Job> {
+  /** Marks the job as changed, when its crew or photos are. */
+  touch(id: string, at: Instant): Promise<void>;
+}
+
+export interface PageRequest {
+  /** The last job of the page before. */
+  after: JobWithCrew | null;
+  limit: number;
+}
+
+/** Jobs with their crew and figures. */
+export interface LedgerRepository {
+  job(id: string): Promise<JobWithCrew | null>;
+  onDate(date: WorkDate): Promise<JobWithCrew[]>;
+  latestBefore(date: WorkDate): Promise<JobWithCrew | null>;
+  /** Oldest first. */
+  inPeriod(period: Period, page: PageRequest): Promise<JobWithCrew[]>;
+  totals(period: Period): Promise<Totals>;
+  jobsPerDate(period: Period): Promise<Record<WorkDate, number>>;
+  hasJobs(): Promise<boolean>;
+}
+
+export interface SearchRepository {
+  /** Newest first. */
+  jobs(term: string, page: PageRequest): Promise<JobWithCrew[]>;
+  jobNames(term: string, limit: number): Promise<string[]>;
+}
+
+export interface PhotoRepository {
+  get(id: string): Promise<Photo | null>;
+  ofJob(jobId: string): Promise<Photo[]>;
+  /** Attaches it to the saved job with that id, or else to the draft. */
+  add(photo: Photo): Promise<void>;
+  remove(id: string): Promise<void>;
+  moveFromDraftToJob(jobId: string): Promise<void>;
+  filesIn(folder: string): Promise<string[]>;
+}
+
+export interface PhotoImportRepository extends RecordTable<PhotoImport> {
+  list(): Promise<PhotoImport[]>;
+}
+
+export interface DraftRepository extends RecordTable<JobDraft> {
+  forNewJobOn(date: WorkDate): Promise<JobDraft | null>;
+  /** Leaves out a new job's draft that holds no text or photo. */
+  unsavedOn(date: WorkDate): Promise<JobDraft[]>;
+  latestUnsaved(): Promise<JobDraft | null>;
+}
+
+export interface DocumentRepository extends RecordTable<TextDocument> {
+  headings(): Promise<DocumentHeading[]>;
+}
+
+/** The log as a whole. */
+export interface ArchiveRepository {
+  counts(): Promise<Counts>;
+  hasRecords(): Promise<boolean>;
+  storedBytes(): Promise<number>;
+  jobsChangedSince(instant: Instant): Promise<number>;
+  /** Hands over every record of a list in the order shown, a page at a time. */
+  eachPage<List extends ListName>(
+    list: List,
+    take: (records: ListedRecord[List][]) => Promise<void>,
+  ): Promise<void>;
+  /** Removes every record and draft. Flags stay. */
+  erase(): Promise<void>;
+}
+
+/** Tables that hold a backup's records until the user agrees to the restore. */
+export interface StagingRepository {
+  begin(): Promise<void>;
+  add(list: ListName, records: object[]): Promise<void>;
+  addImageIds(photoIds: string[]): Promise<void>;
+  /** Names the first repeated id or broken reference. */
+  findFault(): Promise<string | null>;
+  /** Copies the staged records into the log, which must be empty. */
+  publish(): Promise<void>;
+  discard(): Promise<void>;
+}
+
+export interface Repositories {
+  profile: ProfileRepository;
+  flags: FlagRepository;
+  workers: WorkerRepository;
+  jobs: JobRepository;
+  participants: RecordTable<Participant>;
+  ledger: LedgerRepository;
+  search: SearchRepository;
+  photos: PhotoRepository;
+  photoImports: PhotoImportRepository;
+  drafts: DraftRepository;
+  documents: DocumentRepository;
+  archive: ArchiveRepository;
+  staging: StagingRepository;
+}

@@ -1,0 +1,86 @@
+/** A calendar date as `YYYY-MM-DD`. It has no time zone, so a job never changes day. */
+export type WorkDate = string;
+
+/** A calendar month as `YYYY-MM`. */
+export type Month = string;
+
+/** ISO 8601 in UTC with milliseconds, so instants sort as text. */
+export type Instant = string;
+
+export interface Profile {
+  name: string;
+  passwordHash: string;
+  salt: string;
+  phone: string;
+  createdAt: Instant;
+}
+
+interface Dated {
+  id: string;
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+export interface Worker extends Dated {
+  name: string;
+  contact: string;
+}
+
+export interface Job extends Dated {
+  workDate: WorkDate;
+  name: string;
+  details: string;
+  income: number;
+}
+
+export interface Participant {
+  id: string;
+  jobId: string;
+  /** Null once the worker is deleted. */
+  workerId: string | null;
+  workerNameSnapshot: string;
+  laborCost: number;
+}
+
+export interface JobWithCrew extends Job {
+  /** Orders the jobs of one date, and marks where the next page starts. */
+  position: number;
+  crew: Participant[];
+}
+
+export interface Photo {
+  id: string;
+  /** A draft carries the id that its job will have, so this holds before and after the save. */
+  jobId: string;
+  /** Relative, because the app's folder moves between installs. */
+  file: string;
+  width: number;
+  height: number;
+  takenAt: Instant;
+}
+
+/** A picked photo that is not yet resized and stored. */
+export interface PhotoImport {
+  id: string;
+  jobId: string;
+  sourceUri: string;
+  takenAt: Instant;
+}
+
+/** The job form exactly as typed, valid or not. */
+export type JobInput = Record<'name' | 'details' | 'income', string>;
+
+/** Names the job that a form is about, whether or not it has been saved. */
+export interface JobSlot {
+  id: string;
+  workDate: WorkDate;
+}
+
+export interface JobDraft extends JobSlot, JobInput {}
+
+export interface TextDocument extends Dated {
+  title: string;
+  body: string;
+}
+
+export type DocumentHeading = Omit<TextDocument, 'body'>;

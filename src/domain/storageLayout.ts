@@ -1,0 +1,18 @@
+/** Holds the database and its photos together, so that one rename sets both aside. */
+export const LOG_FOLDER = 'log';
+export const DATABASE_NAME = 'bandal.db';
+export const PHOTOS_FOLDER = `${LOG_FOLDER}/photos`;
+export const DAMAGED_FOLDER = 'damaged';
+
+/** In the cache: finished reports and backups, in a folder named after the time each was made. */
+export const EXPORTS_FOLDER = 'exports';
+/** In the cache: files still being written or read. */
+export const UNFINISHED_FOLDER = 'unfinished';
+
+/** The set that photos added on this phone go to. Each restore fills a new set. */
+export const ADDED_PHOTOS = 'added';
+
+/** Photos are spread over 256 folders, so that no folder listing grows long. */
+export function photoFile(set: string, photoId: string): string {
+  return `${PHOTOS_FOLDER}/${set}/${photoId.slice(0, 2)}/${photoId}.jpg`;
+}

@@ -1,0 +1,33 @@
+// iOS cuts stored text at a NUL, and UTF-8 decoders drop U+FEFF, so neither would survive.
+const UNSTORABLE = /[\0\uFEFF]/g;
+const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+const LINE_BREAKS = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
+
+/** The stored form of text that may have several lines. Never apply it to a field being typed in. */
+export function cleanText(text: string): string {
+  return text
+    .replace(UNSTORABLE, '')
+    .replace(SURROGATES, (units) => (units.length === 2 ? units : '\uFFFD'))
+    .replace(LINE_BREAKS, '\n')
+    .normalize('NFC');
+}
+
+/** The stored form of a name or title. */
+export function cleanLine(text: string): string {
+  return cleanText(text)
+    .replace(/[\n\t]+/g, ' ')
+    .trim();
+}
+
+export function characterCount(text: string): number {
+  return text.replace(SURROGATES, '.').length;
+}
+
+export function groupDigits(digits: string | number): string {
+  return String(digits).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** "1 job", "1,200 jobs". */
+export function countOf(count: number, singular: string, plural = `${singular}s`): string {
+  return `${groupDigits(count)} ${count === 1 ? singular : plural}`;
+}
