@@ -1,0 +1,64 @@
+import { createCell, type Cell } from '../domain/cell';
+import { isStorageFull, tidyUp } from '../domain/errors';
+import type { LockState } from '../domain/lockMachine';
+import type { Device } from '../domain/ports/device';
+import { createQueue } from '../domain/queue';
+import { PHOTOS_FOLDER } from '../domain/storageLayout';
+import { createServices } from '../services/createServices';
+import type { Launch, Launcher, OpenProblem } from '../services/launch';
+import { isDamage, NewerDatabase, openDatabase } from './sqlite/openDatabase';
+
+function problemOf(error: unknown): OpenProblem {
+  if (error instanceof NewerDatabase) return 'newer';
+  if (isDamage(error)) return 'damaged';
+  return isStorageFull(error) ? 'full' : 'unavailable';
+}
+
+/** Wires the services to a device. Nothing here grows with the number of records. */
+export function createLauncher(device: Device, lockState: Cell<LockState>): Launcher {
+  const state = createCell<Launch>({ status: 'opening' });
+  const inOrder = createQueue();
+  let connection: { close(): Promise<void> } | undefined;
+  let stopWatching: (() => void) | undefined;
+
+  async function close(): Promise<void> {
+    stopWatching?.();
+    if (connection) await tidyUp(connection.close());
+    connection = stopWatching = undefined;
+  }
+
+  async function open(startOver: boolean): Promise<void> {
+    await close();
+    try {
+      if (startOver) await device.databaseFile.setAside(String(device.clock.now()));
+      const hasPhotoFiles = (await device.files.kept.list(PHOTOS_FOLDER)).length > 0;
+      const driver = await device.databaseFile.open();
+      connection = driver;
+      const database = await openDatabase(driver, {
+        hasPhotoFiles,
+        onDamage: () => state.set({ status: 'failed', problem: 'damaged' }),
+      });
+      connection = database;
+
+      const services = createServices({ ...device, database }, lockState);
+      await services.lock.load();
+      await tidyUp(services.wipe.finish());
+      stopWatching = services.lock.watchPresence();
+      state.set({ status: 'ready', services, startOnRestore: startOver });
+    } catch (error) {
+      await close();
+      state.set({ status: 'failed', problem: problemOf(error) });
+    }
+  }
+
+  return {
+    state,
+    open: () => inOrder(() => open(false)),
+    startOver: () =>
+      inOrder(async () => {
+        const launch = state.get();
+        if (launch.status === 'failed' && launch.problem === 'damaged') await open(true);
+      }),
+    close: () => inOrder(close),
+  };
+}

@@ -1,0 +1,20 @@
+import { expoExchange } from './expoExchange';
+import { expoDatabaseFile, expoFiles } from './expoFiles';
+import { expoPhotoPicker } from './expoPhotoPicker';
+import { expoPrivacy } from './expoPrivacy';
+import { resizeWithExpo } from './expoResizer';
+import { systemParts } from './systemParts';
+import type { Device } from '../../domain/ports/device';
+
+export function createPhoneDevice(): Device {
+  const files = expoFiles();
+  return {
+    ...systemParts(),
+    files,
+    databaseFile: expoDatabaseFile,
+    exchange: expoExchange(),
+    photoPicker: expoPhotoPicker(files.cache),
+    resizePhoto: resizeWithExpo,
+    privacy: expoPrivacy(),
+  };
+}

@@ -1,0 +1,4 @@
+/** Expo's native modules tell their errors apart by `code`. */
+export function hasCode(error: unknown, ...codes: string[]): boolean {
+  return codes.includes((error as { code?: string } | null)?.code ?? '');
+}

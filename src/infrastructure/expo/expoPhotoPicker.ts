@@ -1,0 +1,76 @@
+import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
+import {
+  getCameraPermissionsAsync,
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  PermissionStatus,
+  requestCameraPermissionsAsync,
+  type CameraPermissionResponse,
+  type ImagePickerOptions,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+import { Linking } from 'react-native';
+
+import { hasCode } from './errorCodes';
+import type { Folder } from '../../domain/ports/files';
+import type { CameraAccess, PhotoPicker, PickedPhoto } from '../../domain/ports/photos';
+
+// Full quality, since the resizer does the one lossy encoding.
+const OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1, exif: true };
+
+function accessOf({ granted, status, canAskAgain }: CameraPermissionResponse): CameraAccess {
+  if (granted) return 'granted';
+  if (status === PermissionStatus.UNDETERMINED) return 'unasked';
+  return canAskAgain ? 'denied' : 'blocked';
+}
+
+function photosOf({ assets }: ImagePickerResult): PickedPhoto[] {
+  return (assets ?? []).map(({ uri, exif }) => {
+    const time: unknown = exif?.DateTimeOriginal;
+    return { uri, exifTime: typeof time === 'string' ? time : null };
+  });
+}
+
+export function expoPhotoPicker(cache: Folder): PhotoPicker {
+  return {
+    cameraAccess: async () => accessOf(await getCameraPermissionsAsync()),
+    askForCamera: async () => accessOf(await requestCameraPermissionsAsync()),
+    takePhoto: async () => {
+      try {
+        return photosOf(await launchCameraAsync(OPTIONS));
+      } catch (error) {
+        if (hasCode(error, 'ERR_MISSING_CAMERA_PERMISSION', 'ERR_USER_REJECTED_PERMISSIONS')) {
+          return 'blocked';
+        }
+        throw error;
+      }
+    },
+    chooseFromAlbum: async (limit) =>
+      photosOf(
+        await launchImageLibraryAsync({
+          ...OPTIONS,
+          allowsMultipleSelection: limit > 1,
+          selectionLimit: limit,
+          orderedSelection: true,
+        }),
+      ),
+    interruptedPick: async () => {
+      const result = await getPendingResultAsync();
+      return result && 'assets' in result ? photosOf(result) : [];
+    },
+    openSettings: () => Linking.openSettings(),
+    discardCopy: async (uri) => {
+      // A content:// address would be the album's original.
+      const copy = uri.startsWith('file:') ? new File(uri) : null;
+      if (copy?.exists) copy.delete();
+    },
+    discardAllCopies: async () => {
+      await cache.remove('ImagePicker');
+      await cache.remove('ImageManipulator');
+      await Image.clearMemoryCache();
+      await Image.clearDiskCache();
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomValues, randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
+
+import type { Departure } from '../../domain/lockMachine';
+import type { Device } from '../../domain/ports/device';
+import { createScheduler } from '../createScheduler';
+
+const DEPARTURE_KEY = 'wentToBackgroundAt';
+
+type SystemParts = Pick<Device, 'clock' | 'scheduler' | 'random' | 'presence' | 'departures'>;
+
+export function systemParts(): SystemParts {
+  return {
+    clock: { now: () => Date.now(), monotonic: () => performance.now() },
+    scheduler: createScheduler(requestAnimationFrame),
+    random: {
+      uuid: () => randomUUID().toLowerCase(),
+      hex: (bytes) =>
+        Array.from(getRandomValues(new Uint8Array(bytes)), (byte) =>
+          byte.toString(16).padStart(2, '0'),
+        ).join(''),
+    },
+    presence: {
+      subscribe: (listener) => {
+        const subscription = AppState.addEventListener('change', (state) => {
+          if (state === 'background') listener('background');
+          if (state === 'active') listener('foreground');
+        });
+        return () => subscription.remove();
+      },
+    },
+    departures: {
+      save: (departure) => AsyncStorage.setItem(DEPARTURE_KEY, JSON.stringify(departure)),
+      load: async () =>
+        JSON.parse((await AsyncStorage.getItem(DEPARTURE_KEY)) ?? 'null') as Departure | null,
+    },
+  };
+}

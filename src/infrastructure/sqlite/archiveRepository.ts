@@ -1,0 +1,53 @@
+import { fieldsOf, oneNumber } from './tables';
+import {
+  LIST_NAMES,
+  type Counts,
+  type ListedRecord,
+  type ListName,
+} from '../../domain/backupFormat';
+import type { SqlDriver } from '../../domain/ports/database';
+import type { ArchiveRepository } from '../../domain/ports/repositories';
+
+// A draft's photos are not part of the log until the job is saved.
+const savedRows = (list: ListName): string =>
+  `FROM ${list} WHERE ${list === 'photos' ? '+draft_id IS NULL' : 'true'}`;
+
+// One document can be as long as a hundred jobs.
+const pageSize = (list: ListName): number => (list === 'documents' ? 10 : 500);
+
+export function archiveRepository(driver: SqlDriver): ArchiveRepository {
+  return {
+    counts: async () => {
+      const each = LIST_NAMES.map((list) => `(SELECT count(*) ${savedRows(list)}) AS ${list}`);
+      return (await driver.all(`SELECT ${each.join(', ')}`))[0] as Counts;
+    },
+    hasRecords: async () =>
+      (await oneNumber(
+        driver,
+        `SELECT EXISTS (SELECT 1 FROM jobs) OR EXISTS (SELECT 1 FROM workers)
+           OR EXISTS (SELECT 1 FROM documents)`,
+      )) === 1,
+    storedBytes: () =>
+      oneNumber(driver, 'SELECT page_count * page_size FROM pragma_page_count, pragma_page_size'),
+    jobsChangedSince: (instant) =>
+      oneNumber(driver, 'SELECT count(*) FROM jobs WHERE updated_at > ?', [instant]),
+    eachPage: async <List extends ListName>(
+      list: List,
+      take: (records: ListedRecord[List][]) => Promise<void>,
+    ) => {
+      const sql = `
+        SELECT ${fieldsOf(list)} ${savedRows(list)}
+        AND position > coalesce((SELECT position FROM ${list} WHERE id = ?), 0)
+        ORDER BY position LIMIT ${pageSize(list)}`;
+      for (let lastId: string | undefined = ''; lastId !== undefined;) {
+        const page: ListedRecord[List][] = await driver.all(sql, [lastId]);
+        if (page.length > 0) await take(page);
+        lastId = page.at(-1)?.id;
+      }
+    },
+    erase: () =>
+      driver.exec(`
+        DELETE FROM photo_imports; DELETE FROM photos; DELETE FROM participants; DELETE FROM drafts;
+        DELETE FROM jobs; DELETE FROM workers; DELETE FROM documents; DELETE FROM profile;`),
+  };
+}

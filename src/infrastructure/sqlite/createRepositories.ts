@@ -1,0 +1,58 @@
+import { archiveRepository } from './archiveRepository';
+import { draftRepository } from './draftRepository';
+import { ledgerRepository } from './ledgerRepository';
+import { photoRepository } from './photoRepository';
+import { profileRepository } from './profileRepository';
+import { searchRepository } from './searchRepository';
+import { stagingRepository } from './stagingRepository';
+import { column, fieldsOf, oneNumber, recordTable } from './tables';
+import type { SqlDriver } from '../../domain/ports/database';
+import type { Repositories } from '../../domain/ports/repositories';
+import type { Job, PhotoImport, TextDocument, Worker } from '../../domain/records';
+
+export function createRepositories(driver: SqlDriver): Repositories {
+  return {
+    profile: profileRepository(driver),
+    ledger: ledgerRepository(driver),
+    search: searchRepository(driver),
+    photos: photoRepository(driver),
+    drafts: draftRepository(driver),
+    archive: archiveRepository(driver),
+    staging: stagingRepository(driver),
+    participants: recordTable(driver, 'participants'),
+    flags: {
+      get: async (name) =>
+        (await column<string>(driver, 'SELECT value FROM flags WHERE name = ?', [name]))[0] ?? null,
+      set: (name, value) =>
+        value === null
+          ? driver.run('DELETE FROM flags WHERE name = ?', [name])
+          : driver.run('REPLACE INTO flags VALUES (?, ?)', [name, value]),
+    },
+    workers: {
+      ...recordTable<Worker>(driver, 'workers'),
+      list: () =>
+        driver.all(
+          `SELECT ${fieldsOf('workers')} FROM workers ORDER BY name COLLATE NOCASE, position`,
+        ),
+      jobCount: (id) =>
+        oneNumber(driver, 'SELECT count(*) FROM participants WHERE worker_id = ?', [id]),
+    },
+    jobs: {
+      ...recordTable<Job>(driver, 'jobs'),
+      touch: (id, at) => driver.run('UPDATE jobs SET updated_at = ? WHERE id = ?', [at, id]),
+    },
+    photoImports: {
+      ...recordTable<PhotoImport>(driver, 'photo_imports'),
+      list: () =>
+        driver.all(`SELECT ${fieldsOf('photo_imports')} FROM photo_imports ORDER BY position`),
+    },
+    documents: {
+      ...recordTable<TextDocument>(driver, 'documents'),
+      headings: () =>
+        driver.all(
+          `SELECT id, title, created_at AS createdAt, updated_at AS updatedAt FROM documents
+           ORDER BY updated_at DESC, position DESC`,
+        ),
+    },
+  };
+}

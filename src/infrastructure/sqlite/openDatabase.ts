@@ -1,0 +1,74 @@
+import { createRepositories } from './createRepositories';
+import { MIGRATIONS } from './migrations';
+import { oneNumber } from './tables';
+import { inTransaction } from './transaction';
+import { createCell } from '../../domain/cell';
+import { Refusal } from '../../domain/errors';
+import type { Database, SqlDriver, Work } from '../../domain/ports/database';
+import { createQueue, type Queue } from '../../domain/queue';
+
+export class NewerDatabase extends Error {}
+
+class LostDatabase extends Error {}
+
+const DAMAGE = /image is malformed|malformed database|not a database/i;
+
+export function isDamage(error: unknown): boolean {
+  if (error instanceof Refusal) return false;
+  return error instanceof LostDatabase || DAMAGE.test(String(error));
+}
+
+interface OpenOptions {
+  hasPhotoFiles: boolean;
+  /** A damaged page shows only when it is read, which can be long after opening. */
+  onDamage: () => void;
+}
+
+// Deleted rows are overwritten, so a wipe leaves nothing. Android gives SQLite no temporary folder.
+const CONNECTION_SETTINGS = `
+  PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL;
+  PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;`;
+
+async function migrate(driver: SqlDriver, hasPhotoFiles: boolean): Promise<void> {
+  const version = await oneNumber(driver, 'PRAGMA user_version');
+  if (version > MIGRATIONS.length) throw new NewerDatabase();
+  if (version === 0) {
+    // SQLite takes a lost or emptied file for a new one. Photos beside it show that it is not.
+    if (hasPhotoFiles) throw new LostDatabase();
+    await driver.exec('PRAGMA auto_vacuum = FULL');
+  }
+  for (let next = version; next < MIGRATIONS.length; next++) {
+    await inTransaction(driver, () =>
+      driver.exec(`${MIGRATIONS[next]} PRAGMA user_version = ${next + 1};`),
+    );
+  }
+}
+
+/** Brings the schema up to date and puts the one connection behind the one queue. */
+export async function openDatabase(driver: SqlDriver, options: OpenOptions): Promise<Database> {
+  await driver.exec(CONNECTION_SETTINGS);
+  await migrate(driver, options.hasPhotoFiles);
+
+  const repositories = createRepositories(driver);
+  const inOrder = createQueue();
+  const queue: Queue = (task) =>
+    inOrder(task).catch((error: unknown) => {
+      if (isDamage(error)) options.onDamage();
+      throw error;
+    });
+  const revision = createCell(0);
+  const writeQuietly = <Result>(work: Work<Result>): Promise<Result> =>
+    queue(() => inTransaction(driver, () => work(repositories)));
+
+  return {
+    read: (work) => queue(() => work(repositories)),
+    writeQuietly,
+    write: async (work) => {
+      const result = await writeQuietly(work);
+      revision.set(revision.get() + 1);
+      return result;
+    },
+    onChange: revision.subscribe,
+    close: () => queue(() => driver.close()),
+  };
+}

@@ -1,0 +1,34 @@
+import { column, firstRow, oneNumber } from './tables';
+import type { SqlDriver } from '../../domain/ports/database';
+import type { PhotoRepository } from '../../domain/ports/repositories';
+
+const PHOTOS = `
+  SELECT id, coalesce(job_id, draft_id) AS jobId, file, width, height, taken_at AS takenAt
+  FROM photos`;
+
+export function photoRepository(driver: SqlDriver): PhotoRepository {
+  return {
+    get: (id) => firstRow(driver, `${PHOTOS} WHERE id = ?`, [id]),
+    ofJob: (jobId) =>
+      driver.all(`${PHOTOS} WHERE job_id = ? OR draft_id = ? ORDER BY position`, [jobId, jobId]),
+    add: async ({ id, jobId, file, width, height, takenAt }) => {
+      const saved = await oneNumber(driver, 'SELECT count(*) FROM jobs WHERE id = ?', [jobId]);
+      await driver.run(
+        `INSERT INTO photos (id, ${saved ? 'job_id' : 'draft_id'}, file, width, height, taken_at)
+         VALUES (?, ?, ?, ?, ?, ?)`,
+        [id, jobId, file, width, height, takenAt],
+      );
+    },
+    remove: (id) => driver.run('DELETE FROM photos WHERE id = ?', [id]),
+    moveFromDraftToJob: (jobId) =>
+      driver.run('UPDATE photos SET job_id = draft_id, draft_id = NULL WHERE draft_id = ?', [
+        jobId,
+      ]),
+    // "0" follows "/" in ASCII, so the range is exactly the paths below the folder.
+    filesIn: (folder) =>
+      column(driver, 'SELECT file FROM photos WHERE file > ? AND file < ?', [
+        `${folder}/`,
+        `${folder}0`,
+      ]),
+  };
+}

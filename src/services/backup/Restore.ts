@@ -1,0 +1,105 @@
+import { isStorageFull, Refusal, tidyUp } from '../../domain/errors';
+import type { ByteReader, PickedFile } from '../../domain/ports/files';
+import { photoFile, PHOTOS_FOLDER, UNFINISHED_FOLDER } from '../../domain/storageLayout';
+import type { Context } from '../context';
+import { requireSpace } from '../requireSpace';
+import { BackupChecker, type BackupSummary, type CheckedParts } from './BackupChecker';
+import { parseBackupJson } from './backupJson';
+import { InvalidBackup } from './InvalidBackup';
+import { SPACE_MARGIN, type Progress } from './progress';
+
+const READ_BYTES = 256 * 1024;
+// Checking this many bytes of records keeps a phone busy for about a frame.
+const PARSE_BYTES = 32 * 1024;
+
+function unreadable(error: unknown): never {
+  if (isStorageFull(error)) throw error;
+  throw new Refusal('The file could not be read', 'Save it to this phone, then pick it again.');
+}
+
+/** One restore: staged beside the log, then either committed or discarded. */
+export class Restore {
+  private readonly photoSet: string;
+
+  constructor(private readonly context: Context) {
+    this.photoSet = context.random.uuid();
+  }
+
+  /** Checks the whole file, filling the staging tables and a fresh photo folder. */
+  async stage(picked: PickedFile, progress: Progress): Promise<BackupSummary> {
+    const { files, database } = this.context;
+    const copy = `${UNFINISHED_FOLDER}/${this.photoSet}`;
+    try {
+      if (picked.needsCopy) await requireSpace(files, 2 * picked.size + SPACE_MARGIN);
+      await picked.bringIntoCache(copy).catch(unreadable);
+      const size = await files.cache.size(copy);
+      await requireSpace(files, size + SPACE_MARGIN);
+
+      await database.writeQuietly(({ staging }) => staging.begin());
+      const reader = await files.cache.openReader(copy).catch(unreadable);
+      const summary = await this.read(reader, (bytes) => progress(bytes / size)).finally(() =>
+        reader.close(),
+      );
+      const fault = await database.read(({ staging }) => staging.findFault());
+      if (fault !== null) throw new InvalidBackup(fault);
+      return summary;
+    } finally {
+      await tidyUp(files.cache.remove(copy));
+    }
+  }
+
+  /** The one transaction that switches the records, and with them the photo folder. */
+  commit({ profile: owner }: BackupSummary): Promise<void> {
+    return this.context.database.writeQuietly(async ({ archive, staging, profile, flags }) => {
+      await archive.erase();
+      await staging.publish();
+      await staging.discard();
+      await profile.put(owner);
+      await flags.set('pickingForJob', null);
+    });
+  }
+
+  async discard(): Promise<void> {
+    await tidyUp(this.context.files.kept.remove(`${PHOTOS_FOLDER}/${this.photoSet}`));
+    await tidyUp(this.context.database.writeQuietly(({ staging }) => staging.discard()));
+  }
+
+  private async read(reader: ByteReader, onBytes: Progress): Promise<BackupSummary> {
+    const checker = new BackupChecker();
+    const json = parseBackupJson((name, value) => checker.take(name, value));
+    const imageIds: string[] = [];
+    let bytesRead = 0;
+    for (;;) {
+      const chunk = await reader.read(READ_BYTES).catch(unreadable);
+      if (chunk.length === 0) break;
+      for (let start = 0; start < chunk.length; start += PARSE_BYTES) {
+        json.write(chunk.subarray(start, start + PARSE_BYTES));
+        await onBytes(bytesRead + start);
+      }
+      bytesRead += chunk.length;
+      await this.keep(checker.drain(), imageIds);
+    }
+    json.end();
+    await this.context.database.writeQuietly(({ staging }) => staging.addImageIds(imageIds));
+    return checker.finish();
+  }
+
+  /** Image ids gather in `imageIds`, since a commit for each photo would cost more than its file. */
+  private async keep({ records, images }: CheckedParts, imageIds: string[]): Promise<void> {
+    for (const { id, base64 } of images) {
+      await this.context.files.kept.writeBase64(photoFile(this.photoSet, id), base64);
+      imageIds.push(id);
+    }
+    if (records.size === 0 && imageIds.length < 200) return;
+    await this.context.database.writeQuietly(async ({ staging }) => {
+      await staging.addImageIds(imageIds.splice(0));
+      for (const [list, rows] of records) {
+        const located = (row: { id: string }): object => ({
+          ...row,
+          file: photoFile(this.photoSet, row.id),
+        });
+        await staging.add(list, list === 'photos' ? rows.map(located) : rows);
+      }
+    });
+  }
+}

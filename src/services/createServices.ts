@@ -1,0 +1,71 @@
+import type { Cell } from '../domain/cell';
+import type { LockState } from '../domain/lockMachine';
+import { BackupService } from './backup/BackupService';
+import type { Context } from './context';
+import { CrewService } from './CrewService';
+import { DocumentService } from './DocumentService';
+import { JobService } from './jobs/JobService';
+import { LedgerService } from './jobs/LedgerService';
+import { LockService } from './lock/LockService';
+import { OwnerService } from './lock/OwnerService';
+import { PrivacyService } from './lock/PrivacyService';
+import { WipeService } from './lock/WipeService';
+import { PhotoImporter } from './photos/PhotoImporter';
+import { PhotoPickService } from './photos/PhotoPickService';
+import { PhotoService } from './photos/PhotoService';
+import { StatisticsService } from './StatisticsService';
+import { Sweeper } from './Sweeper';
+import { WorkerService } from './WorkerService';
+import type { Clock, Presence } from '../domain/ports/device';
+
+/** All that a screen can ask for. */
+export interface Services {
+  lock: LockService;
+  owner: OwnerService;
+  privacy: PrivacyService;
+  wipe: WipeService;
+  ledger: LedgerService;
+  jobs: JobService;
+  photos: PhotoService;
+  picker: PhotoPickService;
+  importer: PhotoImporter;
+  crew: CrewService;
+  workers: WorkerService;
+  documents: DocumentService;
+  statistics: StatisticsService;
+  backup: BackupService;
+  sweeper: Sweeper;
+  clock: Clock;
+  presence: Presence;
+  newId: () => string;
+  onChange: (listener: () => void) => () => void;
+}
+
+export function createServices(context: Context, lockState: Cell<LockState>): Services {
+  const lock = new LockService(context, lockState);
+  const sweeper = new Sweeper(context);
+  const importer = new PhotoImporter(context, sweeper);
+  const photos = new PhotoService(context, importer);
+  const backup = new BackupService(context, lock, sweeper, importer);
+  return {
+    lock,
+    sweeper,
+    importer,
+    photos,
+    backup,
+    owner: new OwnerService(context, lock, backup),
+    privacy: new PrivacyService(context),
+    wipe: new WipeService(context, lock, backup, importer),
+    ledger: new LedgerService(context),
+    jobs: new JobService(context, importer),
+    picker: new PhotoPickService(context, photos, importer),
+    crew: new CrewService(context),
+    workers: new WorkerService(context),
+    documents: new DocumentService(context),
+    statistics: new StatisticsService(context, lock, sweeper),
+    clock: context.clock,
+    presence: context.presence,
+    newId: () => context.random.uuid(),
+    onChange: (listener) => context.database.onChange(listener),
+  };
+}

@@ -1,0 +1,107 @@
+import type { Totals } from '../../domain/figures';
+import { LIMITS } from '../../domain/formRules';
+import { wholeMonth } from '../../domain/period';
+import type { PageRequest, Repositories } from '../../domain/ports/repositories';
+import type { JobDraft, JobSlot, JobWithCrew, Month, WorkDate } from '../../domain/records';
+import { characterCount, cleanLine } from '../../domain/text';
+import type { Context } from '../context';
+import { existingJob } from './existingJob';
+
+export interface MonthView {
+  jobsPerDate: Record<WorkDate, number>;
+  totals: Totals;
+  logIsEmpty: boolean;
+}
+
+export interface Agenda {
+  date: WorkDate;
+  jobs: JobWithCrew[];
+  logIsEmpty: boolean;
+  /** From any date: a draft makes no mark, so this is how a forgotten one is found. */
+  unsaved: JobDraft | null;
+}
+
+export interface DayView {
+  slot: JobSlot;
+  jobs: JobWithCrew[];
+  /** The job in the form. Null while the form holds a new one. */
+  selected: JobWithCrew | null;
+  draft: JobDraft | null;
+  newJobDraft: JobDraft | null;
+  editedJobIds: string[];
+  /** The latest earlier job, when the date has none of its own. */
+  repeatable: JobWithCrew | null;
+}
+
+const SUGGESTIONS = 4;
+
+/** Null when no stored text could hold it. */
+function searchable(typed: string): string | null {
+  const term = cleanLine(typed);
+  return term === '' || characterCount(term) > LIMITS.jobDetails ? null : term;
+}
+
+async function readDay({ ledger, drafts }: Repositories, slot: JobSlot): Promise<DayView> {
+  const jobs = await ledger.onDate(slot.workDate);
+  const unsaved = await drafts.unsavedOn(slot.workDate);
+  const isSaved = (draft: JobDraft): boolean => jobs.some((job) => job.id === draft.id);
+  return {
+    slot,
+    jobs,
+    selected: jobs.find((job) => job.id === slot.id) ?? null,
+    draft: unsaved.find((draft) => draft.id === slot.id) ?? null,
+    newJobDraft: unsaved.find((draft) => !isSaved(draft)) ?? null,
+    editedJobIds: unsaved.filter(isSaved).map((draft) => draft.id),
+    repeatable: jobs.length === 0 ? await ledger.latestBefore(slot.workDate) : null,
+  };
+}
+
+/** What the calendar, day and search screens show. */
+export class LedgerService {
+  constructor(private readonly context: Context) {}
+
+  month(month: Month): Promise<MonthView> {
+    return this.context.database.read(async ({ ledger }) => ({
+      jobsPerDate: await ledger.jobsPerDate(wholeMonth(month)),
+      totals: await ledger.totals(wholeMonth(month)),
+      logIsEmpty: !(await ledger.hasJobs()),
+    }));
+  }
+
+  agenda(date: WorkDate): Promise<Agenda> {
+    return this.context.database.read(async ({ ledger, drafts }) => ({
+      date,
+      jobs: await ledger.onDate(date),
+      logIsEmpty: !(await ledger.hasJobs()),
+      unsaved: await drafts.latestUnsaved(),
+    }));
+  }
+
+  /**
+   * Gives a read to repeat while the day is on screen. With no job named, the form is for the
+   * date's waiting draft or else a fresh id, and every repeat is about that same one.
+   */
+  dayReader(workDate: WorkDate, jobId?: string): () => Promise<DayView> {
+    let id = jobId;
+    return () =>
+      this.context.database.read(async (repositories) => {
+        id ??= (await repositories.drafts.forNewJobOn(workDate))?.id ?? this.context.random.uuid();
+        return readDay(repositories, { id, workDate });
+      });
+  }
+
+  job(id: string): Promise<JobWithCrew> {
+    return this.context.database.read(({ ledger }) => existingJob(ledger, id));
+  }
+
+  async search(typed: string, page: PageRequest): Promise<JobWithCrew[]> {
+    const term = searchable(typed);
+    return term === null ? [] : this.context.database.read(({ search }) => search.jobs(term, page));
+  }
+
+  async suggestNames(typed: string): Promise<string[]> {
+    const term = searchable(typed);
+    if (term === null) return [];
+    return this.context.database.read(({ search }) => search.jobNames(term, SUGGESTIONS));
+  }
+}

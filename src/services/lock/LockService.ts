@@ -1,0 +1,131 @@
+import type { Cell } from '../../domain/cell';
+import { LockedOut, Refusal } from '../../domain/errors';
+import { phoneDigits } from '../../domain/fieldRules';
+import {
+  nextLockState,
+  NO_ATTEMPTS,
+  triesLeft,
+  type LockEvent,
+  type LockState,
+} from '../../domain/lockMachine';
+import { isPasswordOf } from '../../domain/passwordHash';
+import { createQueue } from '../../domain/queue';
+import type { Profile } from '../../domain/records';
+import { countOf } from '../../domain/text';
+import type { Context } from '../context';
+
+export type Proof = 'password' | 'mobile number' | 'password or mobile number';
+
+/** Feeds the lock's state machine. Every password and mobile number is checked here. */
+export class LockService {
+  private readonly inOrder = createQueue();
+
+  constructor(
+    private readonly context: Context,
+    readonly state: Cell<LockState>,
+  ) {}
+
+  async load(): Promise<void> {
+    const attempts = await this.context.database.read(({ profile }) => profile.attempts());
+    this.send({ type: 'logLoaded', attempts });
+  }
+
+  /** Tells the lock that a restore or a wipe has been committed. */
+  logReplaced(by: 'backup' | 'nothing'): void {
+    const attempts = by === 'backup' ? NO_ATTEMPTS : null;
+    this.send({ type: 'logLoaded', attempts });
+  }
+
+  /** Stores the first owner of an empty log and lets them in. */
+  async claim(owner: Profile): Promise<void> {
+    await this.context.database.write(async ({ profile }) => {
+      if (await profile.get()) throw new Refusal('This log is set up already');
+      await profile.put(owner);
+    });
+    this.send({ type: 'opened' });
+  }
+
+  unlock(password: string): Promise<void> {
+    return this.inOrder(async () => {
+      await this.check('password', password);
+      this.send({ type: 'opened' });
+    });
+  }
+
+  /** Spends one try. Throws unless the secret is right. */
+  prove(proof: Proof, secret: string): Promise<Profile> {
+    return this.inOrder(() => this.check(proof, secret));
+  }
+
+  /** Whether the app is in front, with no relock since that visit began. */
+  isStillHere(visit: number): boolean {
+    const now = this.state.get();
+    return now.visit === visit && now.absences === 0;
+  }
+
+  lockNow(): void {
+    this.send({ type: 'lockRequested' });
+  }
+
+  /** Moves a running lockout on. */
+  tick(): Promise<void> {
+    return this.inOrder(() => this.store({ type: 'timePassed' }));
+  }
+
+  /** Covers the app in the background and judges each return. Gives the way to stop. */
+  watchPresence(): () => void {
+    const { presence, departures, clock } = this.context;
+    let departureSaved: Promise<boolean> | null = null;
+    return presence.subscribe((place) => {
+      if (place === 'background' && departureSaved === null) {
+        const departure = { wall: clock.now(), monotonic: clock.monotonic() };
+        this.send({ type: 'left' });
+        departureSaved = this.inOrder(() => departures.save(departure)).then(
+          () => true,
+          () => false,
+        );
+      } else if (place === 'foreground' && departureSaved !== null) {
+        const saved = departureSaved;
+        departureSaved = null;
+        void this.inOrder(async () => {
+          // An absence of unknown length locks.
+          const departure = (await saved) ? await departures.load().catch(() => null) : null;
+          this.send({ type: 'returned', departure });
+        });
+      }
+    });
+  }
+
+  private async check(proof: Proof, secret: string): Promise<Profile> {
+    const owner = await this.context.database.read(({ profile }) => profile.get());
+    if (owner === null) throw new Refusal('This log is not set up yet');
+    await this.store({ type: 'timePassed' });
+    if (this.state.get().attempts.lockedUntil !== null) throw new LockedOut();
+    await this.store({ type: 'tryStarted' });
+    await this.context.scheduler.afterPaint();
+
+    if (proof !== 'mobile number' && isPasswordOf(owner, secret)) {
+      await this.store({ type: 'passwordMatched' });
+    } else if (proof !== 'password' && phoneDigits(secret) === owner.phone) {
+      await this.store({ type: 'phoneMatched' });
+    } else {
+      const left = triesLeft(this.state.get().attempts);
+      if (left <= 0) throw new LockedOut();
+      throw new Refusal(`Wrong ${proof}. ${countOf(left, 'try', 'tries')} left`);
+    }
+    return owner;
+  }
+
+  /** The attempts reach the disk before they reach the screen. */
+  private async store(event: LockEvent): Promise<void> {
+    const before = this.state.get();
+    const { attempts } = nextLockState(before, event, this.context.clock);
+    if (attempts === before.attempts) return;
+    await this.context.database.writeQuietly(({ profile }) => profile.setAttempts(attempts));
+    this.state.set({ ...this.state.get(), attempts });
+  }
+
+  private send(event: LockEvent): void {
+    this.state.set(nextLockState(this.state.get(), event, this.context.clock));
+  }
+}

@@ -1,0 +1,142 @@
+import { createCell } from '../../domain/cell';
+import { explain, isStorageFull, Refusal, tidyUp, type Failure } from '../../domain/errors';
+import { JOB_IS_FULL, PHOTOS_PER_JOB, timeTaken } from '../../domain/photoRules';
+import type { PickedPhoto, ResizedPhoto } from '../../domain/ports/photos';
+import { createQueue } from '../../domain/queue';
+import type { PhotoImport } from '../../domain/records';
+import { ADDED_PHOTOS, photoFile } from '../../domain/storageLayout';
+import { timestamp, type Context } from '../context';
+import { requireSpace } from '../requireSpace';
+import type { Sweeper } from '../Sweeper';
+
+export interface ImportProgress extends PhotoImport {
+  /** Null while it waits or runs. */
+  failure: Failure | null;
+}
+
+// Android reports success for a JPEG that a full disk cut short, so space is checked first.
+const ROOM_FOR_ONE_PHOTO = 4_000_000;
+
+/**
+ * Resizes and stores picked photos one at a time. It outlives the screens, and notes each photo
+ * in the database first, so that the work goes on after a relock or a killed app.
+ */
+export class PhotoImporter {
+  readonly imports = createCell<ImportProgress[]>([]);
+  private readonly oneAtATime = createQueue();
+
+  constructor(
+    private readonly context: Context,
+    private readonly sweeper: Sweeper,
+  ) {}
+
+  async add(jobId: string, picked: PickedPhoto[]): Promise<void> {
+    const { database, random, clock } = this.context;
+    const added = picked.map(({ uri, exifTime }) => ({
+      id: random.uuid(),
+      jobId,
+      sourceUri: uri,
+      takenAt: timeTaken(exifTime, clock.now()),
+    }));
+    // If the note cannot be written, the imports still run and report their own failure.
+    await tidyUp(
+      database.writeQuietly(async ({ photoImports, flags }) => {
+        for (const item of added) await photoImports.put(item);
+        await flags.set('pickingForJob', null);
+      }),
+    );
+    this.start(added);
+  }
+
+  /** Takes up the photos that an earlier run did not finish. */
+  async resume(): Promise<void> {
+    const noted = await this.context.database.read(({ photoImports }) => photoImports.list());
+    this.start(noted.filter(({ id }) => this.find(id) === undefined));
+  }
+
+  retry(importId: string): void {
+    const item = this.find(importId);
+    if (item?.failure) this.start([item]);
+  }
+
+  async dismiss(importId: string): Promise<void> {
+    const item = this.find(importId);
+    if (item === undefined) return;
+    this.unlist([item]);
+    await tidyUp(this.context.database.writeQuietly((all) => all.photoImports.remove(importId)));
+    await tidyUp(this.context.photoPicker.discardCopy(item.sourceUri));
+  }
+
+  /** Drops the imports of one job, or of all, and waits until none is writing. */
+  async abandon(jobId?: string): Promise<void> {
+    const dropped = this.imports.get().filter((item) => item.jobId === (jobId ?? item.jobId));
+    await Promise.all(dropped.map((item) => this.dismiss(item.id)));
+    if (dropped.length > 0) await this.idle();
+  }
+
+  idle(): Promise<void> {
+    return this.oneAtATime(() => Promise.resolve());
+  }
+
+  private start(items: PhotoImport[]): void {
+    if (items.length === 0) return;
+    this.unlist(items);
+    this.imports.set([...this.imports.get(), ...items.map((item) => ({ ...item, failure: null }))]);
+    for (const item of items) void this.oneAtATime(() => this.run(item));
+  }
+
+  private async run(item: PhotoImport): Promise<void> {
+    if (this.find(item.id) === undefined) return;
+    try {
+      await this.sweeper.keepAwayDuring(() => this.store(item));
+      await tidyUp(this.context.photoPicker.discardCopy(item.sourceUri));
+      this.unlist([item]);
+    } catch (error) {
+      // The picker's copy stays: for a camera shot it is the only one, and Try again needs it.
+      const failure = explain(error);
+      this.imports.set(
+        this.imports.get().map((other) => (other.id === item.id ? { ...other, failure } : other)),
+      );
+    }
+  }
+
+  private async store({ id, jobId, sourceUri, takenAt }: PhotoImport): Promise<void> {
+    const { database, files } = this.context;
+    await requireSpace(files, ROOM_FOR_ONE_PHOTO);
+    const { uri, width, height } = await this.resize(sourceUri);
+    const file = photoFile(ADDED_PHOTOS, id);
+    let attached = false;
+    try {
+      await files.kept.moveIn(uri, file);
+      if ((await files.kept.size(file)) === 0) throw new Error('The resized photo is empty');
+      attached = await database.write(async ({ jobs, drafts, photos, photoImports }) => {
+        await photoImports.remove(id);
+        const owner = (await jobs.get(jobId)) ?? (await drafts.get(jobId));
+        if (owner === null || this.find(id) === undefined) return false;
+        if ((await photos.ofJob(jobId)).length >= PHOTOS_PER_JOB) throw new Refusal(JOB_IS_FULL);
+        await photos.add({ id, jobId, file, width, height, takenAt });
+        await jobs.touch(jobId, timestamp(this.context));
+        return true;
+      });
+    } finally {
+      if (!attached) await tidyUp(files.kept.remove(file));
+    }
+  }
+
+  private async resize(sourceUri: string): Promise<ResizedPhoto> {
+    try {
+      return await this.context.resizePhoto(sourceUri);
+    } catch (error) {
+      if (isStorageFull(error)) throw error;
+      throw new Refusal('This file could not be read as a photo', 'It may be damaged or cut off.');
+    }
+  }
+
+  private find(importId: string): ImportProgress | undefined {
+    return this.imports.get().find((item) => item.id === importId);
+  }
+
+  private unlist(items: PhotoImport[]): void {
+    this.imports.set(this.imports.get().filter(({ id }) => !items.some((item) => item.id === id)));
+  }
+}

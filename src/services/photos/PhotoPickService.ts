@@ -1,0 +1,79 @@
+import type { PhotoImporter } from './PhotoImporter';
+import type { PhotoService } from './PhotoService';
+import { Refusal, tidyUp } from '../../domain/errors';
+import { inputFor } from '../../domain/jobInput';
+import { JOB_IS_FULL } from '../../domain/photoRules';
+import type { CameraAccess } from '../../domain/ports/photos';
+import { createQueue } from '../../domain/queue';
+import type { JobSlot } from '../../domain/records';
+import type { Context } from '../context';
+
+export type PickOutcome = 'picked' | 'cancelled' | 'denied' | 'blocked';
+
+/** Opens the camera or the album for a job, and hands what comes back to the importer. */
+export class PhotoPickService {
+  private pickerIsOpen = false;
+  // Recovery clears the picker's folder, which must not happen under an open picker.
+  private readonly inOrder = createQueue();
+
+  constructor(
+    private readonly context: Context,
+    private readonly photos: PhotoService,
+    private readonly importer: PhotoImporter,
+  ) {}
+
+  cameraAccess(): Promise<CameraAccess> {
+    return this.context.photoPicker.cameraAccess();
+  }
+
+  openSettings(): Promise<void> {
+    return this.context.photoPicker.openSettings();
+  }
+
+  async pick(slot: JobSlot, source: 'camera' | 'album'): Promise<PickOutcome> {
+    if (this.pickerIsOpen) return 'cancelled';
+    this.pickerIsOpen = true;
+    try {
+      return await this.inOrder(() => this.openPicker(slot, source));
+    } finally {
+      this.pickerIsOpen = false;
+    }
+  }
+
+  /** Takes up unfinished imports, and a photo taken while Android had closed the app. */
+  recover(): Promise<void> {
+    const { database, photoPicker } = this.context;
+    return this.inOrder(async () => {
+      await this.importer.resume();
+      const jobId = await database.read(({ flags }) => flags.get('pickingForJob'));
+      if (jobId !== null) await this.importer.add(jobId, await photoPicker.interruptedPick());
+      if (this.importer.imports.get().length === 0) await tidyUp(photoPicker.discardAllCopies());
+    });
+  }
+
+  private async openPicker(slot: JobSlot, source: 'camera' | 'album'): Promise<PickOutcome> {
+    const { database, photoPicker } = this.context;
+    const { freeSlots } = await this.photos.ofJob(slot.id);
+    if (freeSlots === 0) throw new Refusal(JOB_IS_FULL);
+    if (source === 'camera') {
+      const access = await photoPicker.askForCamera();
+      if (access !== 'granted') return access === 'blocked' ? 'blocked' : 'denied';
+    }
+
+    await database.writeQuietly(async ({ jobs, drafts, flags }) => {
+      const owner = (await jobs.get(slot.id)) ?? (await drafts.get(slot.id));
+      if (owner === null) await drafts.put({ ...slot, ...inputFor(null) });
+      await flags.set('pickingForJob', slot.id);
+    });
+    const picked = await (source === 'camera'
+      ? photoPicker.takePhoto()
+      : photoPicker.chooseFromAlbum(freeSlots));
+    if (picked === 'blocked') return picked;
+    // Some Android pickers ignore the limit.
+    await this.importer.add(slot.id, picked.slice(0, freeSlots));
+    if (picked.length > freeSlots) {
+      throw new Refusal(`Only the first ${freeSlots} of ${picked.length} fit`, JOB_IS_FULL);
+    }
+    return picked.length > 0 ? 'picked' : 'cancelled';
+  }
+}

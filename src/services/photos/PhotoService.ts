@@ -1,0 +1,55 @@
+import { tidyUp } from '../../domain/errors';
+import { PHOTOS_PER_JOB } from '../../domain/photoRules';
+import type { Photo } from '../../domain/records';
+import { timestamp, type Context } from '../context';
+import type { ImportProgress, PhotoImporter } from './PhotoImporter';
+
+export interface ShownPhoto extends Photo {
+  /** Null when the file has gone. */
+  uri: string | null;
+}
+
+export interface JobPhotos {
+  jobId: string;
+  stored: ShownPhoto[];
+  arriving: ImportProgress[];
+  failed: ImportProgress[];
+  freeSlots: number;
+}
+
+/** The photos that a job or draft has. */
+export class PhotoService {
+  constructor(
+    private readonly context: Context,
+    private readonly importer: PhotoImporter,
+  ) {}
+
+  async ofJob(jobId: string): Promise<JobPhotos> {
+    const { database, files } = this.context;
+    // Imports are listed first, so one that finishes meanwhile is still seen exactly once.
+    const imports = this.importer.imports.get().filter((item) => item.jobId === jobId);
+    const rows = await database.read(({ photos }) => photos.ofJob(jobId));
+    const stored = await Promise.all(
+      rows.map(async (photo) => ({ ...photo, uri: await files.kept.locate(photo.file) })),
+    );
+    const unfinished = imports.filter((item) => !rows.some((photo) => photo.id === item.id));
+    const arriving = unfinished.filter((item) => item.failure === null);
+    const failed = unfinished.filter((item) => item.failure !== null);
+    const freeSlots = Math.max(0, PHOTOS_PER_JOB - stored.length - arriving.length);
+    return { jobId, stored, arriving, failed, freeSlots };
+  }
+
+  async remove(photoId: string): Promise<void> {
+    const removed = await this.context.database.write(async ({ photos, jobs }) => {
+      const photo = await photos.get(photoId);
+      await photos.remove(photoId);
+      if (photo) await jobs.touch(photo.jobId, timestamp(this.context));
+      return photo;
+    });
+    if (removed) await tidyUp(this.context.files.kept.remove(removed.file));
+  }
+
+  share(uri: string): Promise<void> {
+    return this.context.exchange.share(uri, 'image/jpeg');
+  }
+}
