@@ -1,0 +1,18 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { createBrowserDevice } from './createBrowserDevice';
+import { drawSitePhoto } from './drawSitePhoto';
+import { settings } from './settings';
+import { Bandal } from '../../src/Bandal';
+import { installSampleLog } from '../sample/installSampleLog';
+
+const device = createBrowserDevice();
+const { sampleJobs: jobs, seed } = settings;
+const prepared =
+  jobs === null ? null : installSampleLog(device, { jobs, seed, photos: 9, jpegOf: drawSitePhoto });
+
+export default function PreviewApp(): ReactElement | null {
+  const [ready, setReady] = useState(prepared === null);
+  useEffect(() => void prepared?.finally(() => setReady(true)), []);
+  return ready ? <Bandal createDevice={() => device} /> : null;
+}

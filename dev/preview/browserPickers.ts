@@ -1,0 +1,62 @@
+import { parse } from 'exifr/dist/lite.esm.js';
+
+import { fileNames, type BrowserFolder } from './browserFolder';
+import { settings } from './settings';
+import type { FileExchange } from '../../src/domain/ports/files';
+import type { CameraAccess, PhotoPicker, PickedPhoto } from '../../src/domain/ports/photos';
+
+function chooseFiles(options: Partial<HTMLInputElement>): Promise<File[]> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    hidden: true,
+    ...options,
+  });
+  document.body.append(input);
+  return new Promise<File[]>((resolve) => {
+    input.onchange = input.oncancel = () => resolve([...(input.files ?? [])]);
+    input.click();
+  }).finally(() => input.remove());
+}
+
+async function asPickedPhoto(file: File): Promise<PickedPhoto> {
+  const tags = await parse(file, { reviveValues: false }).catch(() => undefined);
+  return { uri: URL.createObjectURL(file), exifTime: tags?.DateTimeOriginal ?? null };
+}
+
+async function choosePhotos(options: Partial<HTMLInputElement>): Promise<PickedPhoto[]> {
+  return Promise.all((await chooseFiles({ accept: 'image/*', ...options })).map(asPickedPhoto));
+}
+
+/** Both the camera and the album are the file chooser. "Open settings" grants the camera. */
+export function browserPhotoPicker(): PhotoPicker {
+  let access = (settings.camera ?? 'granted') as CameraAccess;
+  return {
+    cameraAccess: async () => access,
+    askForCamera: async () => access,
+    takePhoto: () => choosePhotos({ capture: 'environment' }),
+    chooseFromAlbum: (limit) => choosePhotos({ multiple: limit > 1 }),
+    interruptedPick: async () => [],
+    openSettings: async () => {
+      access = 'granted';
+    },
+    discardCopy: async (uri) => URL.revokeObjectURL(uri),
+    discardAllCopies: async () => undefined,
+  };
+}
+
+/** Sharing is a download. */
+export function browserExchange(cache: BrowserFolder): FileExchange {
+  return {
+    pick: async () => {
+      const [file] = await chooseFiles({});
+      return file
+        ? { size: file.size, needsCopy: true, bringIntoCache: (path) => cache.put(path, file) }
+        : null;
+    },
+    share: async (uri) =>
+      Object.assign(document.createElement('a'), {
+        href: uri,
+        download: fileNames.get(uri),
+      }).click(),
+  };
+}

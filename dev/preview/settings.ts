@@ -1,0 +1,12 @@
+const address = new URLSearchParams(window.location.search);
+
+const numberSetting = (name: string): number | null =>
+  address.has(name) ? Number(address.get(name)) : null;
+
+/** The preview's settings, from its address. docs/development.md lists them. */
+export const settings = {
+  camera: address.get('camera'),
+  freeBytes: numberSetting('freeBytes'),
+  sampleJobs: numberSetting('sample'),
+  seed: numberSetting('seed') ?? 1,
+};

@@ -1,0 +1,20 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+const entry = path.join(__dirname, 'index.ts');
+
+// The web platform is the browser preview: SQLite as WebAssembly, under the root in dev/.
+config.resolver.assetExts.push('wasm');
+config.resolver.resolveRequest = (context, name, platform) => {
+  const isPreviewRoot =
+    platform === 'web' && name === './App' && context.originModulePath === entry;
+  return context.resolveRequest(
+    context,
+    isPreviewRoot ? './dev/preview/PreviewApp' : name,
+    platform,
+  );
+};
+
+module.exports = config;

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { layout } from '../theme/layout';
+import { surfaces } from '../theme/surfaces';
+
+interface Props {
+  label: string;
+  value: string;
+  icon: IconName;
+  error?: string;
+  onPress: () => void;
+}
+
+/** Looks like a text field, and opens a picker. */
+export function ChoiceField({ label, value, icon, error, onPress }: Props): ReactElement {
+  return (
+    <View style={layout.labelled}>
+      <AppText variant="label" aria-hidden>
+        {label}
+      </AppText>
+      <Tappable
+        label={label}
+        accessibilityValue={{ text: value }}
+        onPress={onPress}
+        style={[layout.tightRow, surfaces.field]}
+      >
+        <AppText style={layout.fill}>{value}</AppText>
+        <Icon name={icon} size={18} />
+      </Tappable>
+      <FieldError message={error} />
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { layout } from '../theme/layout';
+import { colors, radii } from '../theme/tokens';
+
+export interface EmblemProps {
+  title: string;
+  caption?: string;
+  /** Without one, the tile shows the title's first letter. */
+  icon?: IconName;
+}
+
+/** A tile, a title and a caption: the start of every row. */
+export function Emblem({ title, caption, icon }: EmblemProps): ReactElement {
+  return (
+    <View style={styles.emblem}>
+      <View aria-hidden style={[layout.centred, styles.tile]}>
+        {icon ? (
+          <Icon name={icon} variant="Bulk" />
+        ) : (
+          <AppText variant="strong" color="accentText" inControl>
+            {[...title][0]?.toUpperCase()}
+          </AppText>
+        )}
+      </View>
+      <View style={layout.shrink}>
+        <AppText variant="strong">{title}</AppText>
+        {caption ? <AppText variant="caption">{caption}</AppText> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  emblem: { flexDirection: 'row', alignItems: 'center', gap: 12, flexGrow: 1, flexShrink: 1 },
+  tile: { width: 44, height: 44, borderRadius: radii.tile, backgroundColor: colors.accentWash },
+});

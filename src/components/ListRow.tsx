@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+import { Emblem, type EmblemProps } from './Emblem';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { layout } from '../theme/layout';
+import { surfaces } from '../theme/surfaces';
+
+interface Props extends EmblemProps {
+  onPress: () => void;
+  /** Shown at the end, in place of the arrow. */
+  amount?: string;
+  selected?: boolean;
+  disabled?: boolean;
+  inSheet?: boolean;
+}
+
+export function ListRow({
+  onPress,
+  amount,
+  selected,
+  disabled,
+  inSheet,
+  ...emblem
+}: Props): ReactElement {
+  return (
+    <Tappable
+      label={amount ? `${emblem.title}, ${amount}` : emblem.title}
+      accessibilityHint={emblem.caption}
+      accessibilityState={{ selected }}
+      onPress={onPress}
+      disabled={disabled}
+      style={[
+        layout.row,
+        surfaces.row,
+        styles.row,
+        selected && surfaces.selected,
+        inSheet && surfaces.sunken,
+      ]}
+    >
+      <Emblem {...emblem} />
+      {amount ? (
+        <AppText variant="strong" figures inControl style={styles.amount}>
+          {amount}
+        </AppText>
+      ) : (
+        <Icon name="next" color="secondary" size={18} />
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 14, paddingVertical: 11 },
+  amount: { flexShrink: 0 },
+});

@@ -1,0 +1,45 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+
+import { AppText } from './AppText';
+import { Field, type FieldProps } from './Field';
+import { regroupAmount } from '../domain/moneyTyping';
+import { fontScaleLimits } from '../theme/typography';
+
+export function MoneyField({ value, onChangeText, ...rest }: FieldProps): ReactElement {
+  const caret = useRef<number | null>(null);
+  const [selection, setSelection] = useState<FieldProps['selection']>();
+
+  // The caret is placed for one frame and then let go, so that the user can move it again.
+  useEffect(() => {
+    if (selection === undefined) return;
+    const frame = requestAnimationFrame(() => setSelection(undefined));
+    return () => cancelAnimationFrame(frame);
+  }, [selection]);
+
+  const regroup = (text: string): void => {
+    const before = { text: value, caret: Math.min(caret.current ?? Infinity, value.length) };
+    const after = regroupAmount(before, text);
+    caret.current = after.caret;
+    if (after.text !== text) setSelection({ start: after.caret, end: after.caret });
+    onChangeText(after.text);
+  };
+
+  return (
+    <Field
+      value={value}
+      onChangeText={regroup}
+      selection={selection}
+      onSelectionChange={(event) => (caret.current = event.nativeEvent.selection.end)}
+      keyboardType="number-pad"
+      autoComplete="off"
+      placeholder="0"
+      maxFontSizeMultiplier={fontScaleLimits.control}
+      leading={
+        <AppText color="secondary" inControl aria-hidden>
+          ₩
+        </AppText>
+      }
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { useIsNarrow } from '../hooks/useIsNarrow';
+import { layout } from '../theme/layout';
+
+interface Props {
+  title: string;
+  caption?: string;
+  /** Buttons at the end. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({ title, caption, children }: Props): ReactElement {
+  const navigation = useNavigation();
+  const crowded = useIsNarrow() && children !== undefined;
+  return (
+    <View style={[layout.row, crowded && styles.crowded]}>
+      <IconButton
+        label="Back"
+        icon="back"
+        onPress={() => navigation.isFocused() && navigation.goBack()}
+      />
+      <View style={layout.fill}>
+        <AppText variant={crowded ? 'strong' : 'title'} role="heading" inControl>
+          {title}
+        </AppText>
+        {caption ? (
+          <AppText variant="caption" numberOfLines={3} inControl>
+            {caption}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ crowded: { gap: 5, marginHorizontal: -6 } });

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDate, stepMonth } from '../../domain/dates';
+import type { Month } from '../../domain/records';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { layout } from '../../theme/layout';
+import { sizes } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Chip } from '../Chip';
+import { Icon } from '../Icon';
+import { StepButtons } from '../StepButtons';
+import { Tappable } from '../Tappable';
+
+interface Props {
+  month: Month;
+  choosing: boolean;
+  onToggleChooser: () => void;
+  onMonthChange: (month: Month) => void;
+  onToday: () => void;
+}
+
+export function MonthHeader({
+  month,
+  choosing,
+  onToggleChooser,
+  onMonthChange,
+  onToday,
+}: Props): ReactElement {
+  const narrow = useIsNarrow();
+  return (
+    <View style={layout.tightRow}>
+      <Tappable
+        label="Choose month"
+        accessibilityHint={formatDate(month, 'month')}
+        aria-expanded={choosing}
+        onPress={onToggleChooser}
+        style={styles.title}
+      >
+        <AppText variant={narrow ? 'section' : 'title'} style={layout.shrink} inControl>
+          {formatDate(month, narrow ? 'shortMonth' : 'month')}
+        </AppText>
+        <Icon name="down" color="secondary" size={14} />
+      </Tappable>
+      <Chip label="Today" onPress={onToday} />
+      <StepButtons
+        unit="month"
+        ground="clear"
+        step={(by) => stepMonth(month, by)}
+        onStep={onMonthChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    minHeight: sizes.touch,
+    paddingLeft: 8,
+  },
+});

@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useReducer, useState } from 'react';
+
+import { useServices } from './useServices';
+
+export interface QueryStatus {
+  failed: boolean;
+  reload: () => void;
+}
+
+interface LiveQuery<Data> extends QueryStatus {
+  /** Undefined until this very `read` has answered. */
+  data: Data | undefined;
+  /** The last answer, even from an earlier `read`. For data that says what it is about. */
+  latest: Data | undefined;
+}
+
+interface Answer<Data> {
+  read: unknown;
+  data?: Data;
+  failed?: boolean;
+}
+
+/** Reads while the screen is visible: on arrival, and after each write. `read` must be memoised. */
+export function useLiveQuery<Data>(read: () => Promise<Data>): LiveQuery<Data> {
+  const { onChange } = useServices();
+  const visible = useIsFocused();
+  const [answer, setAnswer] = useState<Answer<Data>>({ read: null });
+  const [reloads, reload] = useReducer((count: number) => count + 1, 0);
+
+  useEffect(() => {
+    if (!visible) return;
+    let newest = 0;
+    const load = (): void => {
+      const turn = ++newest;
+      read().then(
+        (data) => turn === newest && setAnswer({ read, data }),
+        () => turn === newest && setAnswer({ read, failed: true }),
+      );
+    };
+    load();
+    const stop = onChange(load);
+    return () => {
+      newest++;
+      stop();
+    };
+  }, [read, visible, reloads, onChange]);
+
+  const current = answer.read === read ? answer : undefined;
+  return { data: current?.data, latest: answer.data, failed: current?.failed ?? false, reload };
+}

@@ -1,0 +1,25 @@
+import { useEffect, useReducer } from 'react';
+
+import { useServices } from './useServices';
+import { secondsToWait } from '../domain/lockMachine';
+import { useLock } from '../redux/lockStore';
+
+const TICK_MS = 250;
+
+/** The seconds until the next try is allowed, counting down. Zero when it is allowed now. */
+export function useLockout(): number {
+  const { lock, clock } = useServices();
+  const attempts = useLock((state) => state.attempts);
+  const [, redraw] = useReducer((ticks: number) => ticks + 1, 0);
+
+  useEffect(() => {
+    if (attempts.lockedUntil === null) return;
+    // A tick that cannot be stored is repeated by the next one.
+    const tick = (): void => void lock.tick().then(redraw, redraw);
+    tick();
+    const timer = setInterval(tick, TICK_MS);
+    return () => clearInterval(timer);
+  }, [lock, attempts.lockedUntil]);
+
+  return secondsToWait(attempts, clock.now());
+}

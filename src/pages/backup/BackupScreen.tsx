@@ -1,0 +1,58 @@
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
+
+import { ProofSheet } from './ProofSheet';
+import { StepSheet } from './StepSheet';
+import { useBackupStart } from './useBackupStart';
+import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useServices } from '../../hooks/useServices';
+import { useLock } from '../../redux/lockStore';
+import type { ScreenProps } from '../../routes/routeParams';
+
+export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
+  const { backup } = useServices();
+  const step = useSyncExternalStore(backup.subscribe, backup.step);
+  const hasOwner = useLock((state) => state.phase !== 'setup');
+  const { begin, failure, request, closeRequest } = useBackupStart();
+
+  // A swipe back would leave the work running, and its result open to the next person.
+  const idle = step === null;
+  useEffect(() => navigation.setOptions({ gestureEnabled: idle }), [navigation, idle]);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title="Backup / Restore" caption="Your records exist only on this phone" />
+      }
+      sheet={
+        step ? (
+          <StepSheet step={step} onRestored={() => navigation.popToTop()} />
+        ) : (
+          request && <ProofSheet {...request} onClose={closeRequest} />
+        )
+      }
+    >
+      {hasOwner && (
+        <ListRow
+          icon="export"
+          title="Create backup"
+          caption="One file with every record and photo."
+          onPress={() => begin('backup')}
+        />
+      )}
+      <ListRow
+        icon="import"
+        title="Restore"
+        caption="Replace what is here with a backup file."
+        onPress={() => begin('restore')}
+      />
+      <Notice says={failure} icon="info" />
+      <AppText variant="note" color="secondary">
+        Whoever has a backup file can read it, so keep it somewhere private.
+      </AppText>
+    </Screen>
+  );
+}

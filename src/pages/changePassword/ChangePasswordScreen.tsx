@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+
+import { NewPasswordFields } from '../../components/NewPasswordFields';
+import { PasswordField } from '../../components/PasswordField';
+import { ProofFormScreen } from '../../components/ProofFormScreen';
+import { passwordChangeRules } from '../../domain/formRules';
+import { confirmChange } from '../../feedback/toast';
+import { useForm } from '../../hooks/useForm';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../routes/routeParams';
+
+export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
+  const { owner } = useServices();
+  const [values, setValues] = useState({ current: '', password: '', confirmation: '' });
+  const form = useForm(passwordChangeRules, values, setValues);
+  const save = (): void =>
+    form.submit(async () => {
+      await owner.changePassword(values);
+      confirmChange('Password changed');
+      if (navigation.isFocused()) navigation.goBack();
+    });
+
+  return (
+    <ProofFormScreen
+      title="Change password"
+      note="A backup keeps the password that it was made with."
+      action={form}
+      onSave={save}
+    >
+      <PasswordField
+        label="Old password"
+        autoFocus
+        {...form.field('current')}
+        {...form.next('password')}
+      />
+      <NewPasswordFields form={form} onSubmit={save} />
+    </ProofFormScreen>
+  );
+}

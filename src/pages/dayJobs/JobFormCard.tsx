@@ -1,0 +1,89 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NameSuggestions } from './NameSuggestions';
+import type { JobForm } from './useJobForm';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { Field } from '../../components/Field';
+import { MoneyField } from '../../components/MoneyField';
+import { LIMITS } from '../../domain/formRules';
+import { layout } from '../../theme/layout';
+import { sizes } from '../../theme/tokens';
+
+interface Props {
+  form: JobForm;
+  isNew: boolean;
+  unsaved: boolean;
+  onNewJob: () => void;
+  onDiscard: () => void;
+  /** The photo strip. */
+  children: ReactNode;
+}
+
+export function JobFormCard({
+  form,
+  isNew,
+  unsaved,
+  onNewJob,
+  onDiscard,
+  children,
+}: Props): ReactElement {
+  const name = form.field('name');
+  // Suggestions are for a name being typed, not for one that was loaded or just chosen.
+  const [lastTyped, setLastTyped] = useState<string>();
+  const typeName = (text: string): void => {
+    setLastTyped(text);
+    name.onChangeText(text);
+  };
+
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <View style={layout.spacer}>
+          <AppText variant="section" role="heading">
+            {isNew ? 'New job' : 'Edit job'}
+          </AppText>
+          {unsaved && (
+            <AppText variant="chip" color="warning">
+              Unsaved
+            </AppText>
+          )}
+        </View>
+        {unsaved && <Chip label="Discard" onPress={onDiscard} />}
+        {!isNew && <Chip label="New job" text="+ New job" onPress={onNewJob} />}
+      </View>
+      <Field
+        label="Job name"
+        limit={LIMITS.jobName}
+        {...name}
+        {...form.next('details')}
+        onChangeText={typeName}
+      />
+      {form.changed && name.value === lastTyped && (
+        <NameSuggestions typed={name.value} onChoose={name.onChangeText} />
+      )}
+      <Field
+        label="Details"
+        placeholder="Site, scope, anything to remember"
+        multiline
+        limit={LIMITS.jobDetails}
+        {...form.field('details')}
+      />
+      <MoneyField label="Income" {...form.field('income')} />
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    minHeight: sizes.touch,
+    marginVertical: -7,
+  },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import type { DaySheet, OpenSheet, ShowDay } from './dayTypes';
+import { DatePicker } from '../../components/calendar/DatePicker';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { formatDate } from '../../domain/dates';
+import type { Job } from '../../domain/records';
+import { confirmChange } from '../../feedback/toast';
+import { useServices } from '../../hooks/useServices';
+
+interface Props {
+  job: Job;
+  sheet: DaySheet;
+  openSheet: OpenSheet;
+  show: ShowDay;
+}
+
+export function MoveSheet({ job, sheet, openSheet, show }: Props): ReactElement {
+  const { jobs } = useServices();
+  const target = sheet.dates?.[0] ?? job.workDate;
+  const chosen = target !== job.workDate;
+  return (
+    <ConfirmSheet
+      title="Move to date"
+      message={chosen ? `To ${formatDate(target, 'withWeekday')}` : 'Tap the right date.'}
+      confirmLabel="Move"
+      tone="main"
+      disabled={!chosen}
+      onConfirm={async () => {
+        await jobs.move(job.id, target);
+        show(target, job.id);
+        confirmChange(`Moved to ${formatDate(target, 'plain')}`);
+      }}
+      onClose={() => openSheet(null)}
+    >
+      <DatePicker
+        near={target}
+        selected={[target]}
+        onPressDate={(date) => openSheet({ ...sheet, dates: [date] })}
+      />
+    </ConfirmSheet>
+  );
+}

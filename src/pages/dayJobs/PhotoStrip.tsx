@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import type { OpenSheet } from './dayTypes';
+import { FailedImport } from './FailedImport';
+import type { PhotoPicking } from './usePhotoPicking';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { StoredPhoto } from '../../components/StoredPhoto';
+import { Tappable } from '../../components/Tappable';
+import { JOB_IS_FULL, PHOTOS_PER_JOB } from '../../domain/photoRules';
+import type { ScreenProps } from '../../routes/routeParams';
+import type { JobPhotos } from '../../services/photos/PhotoService';
+import { layout } from '../../theme/layout';
+import { colors, radii, sizes } from '../../theme/tokens';
+
+const THUMBNAIL = { width: sizes.thumbnail, height: sizes.thumbnail };
+
+interface Props {
+  jobId: string;
+  photos: JobPhotos | undefined;
+  picking: PhotoPicking;
+  openSheet: OpenSheet;
+}
+
+export const PhotoStrip = memo(function PhotoStrip({
+  jobId,
+  photos,
+  picking,
+  openSheet,
+}: Props): ReactElement {
+  const navigation = useNavigation<ScreenProps<'DayJobs'>['navigation']>();
+  const full = photos?.freeSlots === 0;
+  const tile = [layout.centred, styles.tile];
+  return (
+    <View testID="photo-strip" style={styles.strip}>
+      <AppText variant="label">
+        Photos {photos && `${PHOTOS_PER_JOB - photos.freeSlots}/${PHOTOS_PER_JOB}`}
+      </AppText>
+      <View style={styles.tiles}>
+        {!full && (
+          <Tappable
+            label="Add photo"
+            style={[tile, styles.add]}
+            onPress={() => openSheet({ kind: 'photo', jobId })}
+          >
+            <Icon name="camera" size={26} />
+          </Tappable>
+        )}
+        {photos?.stored.map(({ id, uri }, index) => (
+          <Tappable
+            key={id}
+            label={`Photo ${index + 1}`}
+            accessibilityHint={uri === null ? 'The file is missing' : undefined}
+            style={tile}
+            onPress={() => navigation.navigate('PhotoViewer', { jobId, index })}
+          >
+            <StoredPhoto
+              uri={uri}
+              size={THUMBNAIL}
+              placeholder={<Icon name="missingPhoto" color="secondary" />}
+            />
+          </Tappable>
+        ))}
+        {photos?.arriving.map(({ id }) => (
+          <View key={id} style={tile}>
+            <ActivityIndicator aria-label="Adding a photo" color={colors.accent} />
+          </View>
+        ))}
+      </View>
+      {full && !picking.failure && <AppText variant="caption">{JOB_IS_FULL}</AppText>}
+      {!full && picking.justShot && (
+        <Button
+          label="Take another"
+          icon="camera"
+          tone="onCard"
+          onPress={() => picking.pick('camera')}
+        />
+      )}
+      <Notice says={picking.failure} />
+      {photos?.failed.map((item) => (
+        <FailedImport key={item.id} item={item} />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  strip: { gap: 6 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  tile: {
+    ...THUMBNAIL,
+    overflow: 'hidden',
+    borderRadius: radii.tile,
+    backgroundColor: colors.field,
+  },
+  add: {
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+    backgroundColor: colors.accentWash,
+  },
+});

@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ShowDay } from './dayTypes';
+import { IncomeChoice } from './IncomeChoice';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { formatDate } from '../../domain/dates';
+import type { JobWithCrew, WorkDate } from '../../domain/records';
+import { countOf } from '../../domain/text';
+import { confirmChange } from '../../feedback/toast';
+import { useAction } from '../../hooks/useAction';
+import { useServices } from '../../hooks/useServices';
+import { layout } from '../../theme/layout';
+
+interface Props {
+  job: JobWithCrew;
+  date: WorkDate;
+  show: ShowDay;
+}
+
+export function RepeatOffer({ job, date, show }: Props): ReactElement {
+  const { jobs } = useServices();
+  const { run, busy, failure } = useAction();
+  const [withIncome, setWithIncome] = useState(false);
+  const workers = job.crew.filter((member) => member.workerId !== null).length;
+  const repeat = (): void =>
+    run(async () => {
+      show(date, await jobs.repeat(job.id, date, withIncome));
+      confirmChange('Job repeated');
+    });
+
+  return (
+    <>
+      <View style={layout.wrap}>
+        <View style={styles.source}>
+          <AppText variant="strong">{job.name}</AppText>
+          <AppText variant="caption">
+            {formatDate(job.workDate, 'plain')} · {countOf(workers, 'worker')}
+          </AppText>
+        </View>
+        <Button label="Repeat" icon="repeat" tone="onCard" grow={1} busy={busy} onPress={repeat} />
+      </View>
+      <IncomeChoice income={job.income} checked={withIncome} onChange={setWithIncome} />
+      <Notice says={failure} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  source: { flexGrow: 100, flexBasis: 130, justifyContent: 'center' },
+});

@@ -1,0 +1,14 @@
+import type { WorkDate } from '../../domain/records';
+
+/** Shows a date, with that job in the form or else a new one. */
+export type ShowDay = (date: WorkDate, jobId?: string) => void;
+
+export interface DaySheet {
+  kind: 'photo' | 'discard' | 'delete' | 'actions' | 'move' | 'copy';
+  jobId: string;
+  /** Choices in Move and Copy. They are here so that they outlast a relock and end with the sheet. */
+  dates?: WorkDate[];
+  withIncome?: boolean;
+}
+
+export type OpenSheet = (sheet: DaySheet | null) => void;

@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { AttemptNotice } from '../../components/AttemptNotice';
+import { Button } from '../../components/Button';
+import { InfoCard } from '../../components/InfoCard';
+import { ListRow } from '../../components/ListRow';
+import { PhoneField } from '../../components/PhoneField';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { phoneRules } from '../../domain/formRules';
+import { useForm } from '../../hooks/useForm';
+import { useLockout } from '../../hooks/useLockout';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../routes/routeParams';
+
+export function ForgotPasswordScreen({ navigation }: ScreenProps<'ForgotPassword'>): ReactElement {
+  const { wipe } = useServices();
+  const [values, setValues] = useState({ phone: '' });
+  const form = useForm(phoneRules, values, setValues);
+  const wait = useLockout();
+
+  return (
+    <Screen header={<ScreenHeader title="Forgot password" />}>
+      <AppText color="secondary">
+        The password is not stored anywhere, so it cannot be sent to you. There are two ways back
+        in.
+      </AppText>
+      <ListRow
+        icon="backup"
+        title="Restore a backup"
+        caption="Bring your records back, then set a new password."
+        onPress={() => navigation.navigate('Backup')}
+      />
+      <InfoCard
+        icon="trash"
+        title="Start again"
+        caption="Erases every job, photo, worker and document. This cannot be undone."
+      >
+        <PhoneField
+          placeholder="The number from setup"
+          editable={wait === 0}
+          {...form.field('phone')}
+        />
+        <AttemptNotice failure={form.failure} secondsToWait={wait} />
+        <Button
+          label="Erase everything"
+          icon="trash"
+          tone="caution"
+          disabled={wait > 0}
+          busy={form.busy}
+          onPress={() => form.submit(() => wipe.eraseEverything(values))}
+        />
+      </InfoCard>
+    </Screen>
+  );
+}

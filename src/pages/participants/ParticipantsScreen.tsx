@@ -1,0 +1,23 @@
+import { useCallback, type ReactElement } from 'react';
+
+import { CrewEditor } from './CrewEditor';
+import { LoadingScreen } from '../../components/LoadingScreen';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../routes/routeParams';
+
+export function ParticipantsScreen({
+  navigation,
+  route,
+}: ScreenProps<'Participants'>): ReactElement {
+  const { jobId } = route.params;
+  const { ledger, workers } = useServices();
+  const query = useLiveQuery(
+    useCallback(
+      async () => ({ job: await ledger.job(jobId), workers: await workers.list() }),
+      [ledger, workers, jobId],
+    ),
+  );
+  if (!query.data) return <LoadingScreen title="Job Participants" query={query} />;
+  return <CrewEditor {...query.data} onOpenWorkers={() => navigation.navigate('Workers')} />;
+}

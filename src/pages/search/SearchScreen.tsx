@@ -1,0 +1,93 @@
+import { useCallback, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SearchResult } from './SearchResult';
+import { AppText } from '../../components/AppText';
+import { Field } from '../../components/Field';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { InfoCard } from '../../components/InfoCard';
+import { ReadFailure } from '../../components/ReadFailure';
+import { RowList } from '../../components/RowList';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { cleanLine, countOf } from '../../domain/text';
+import { useJobPages } from '../../hooks/useJobPages';
+import { useKept } from '../../hooks/useKept';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../routes/routeParams';
+import { layout } from '../../theme/layout';
+
+export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
+  const { ledger } = useServices();
+  const [typed, setTyped] = useKept('typed', '');
+  const term = cleanLine(typed);
+  const pages = useJobPages(useCallback((page) => ledger.search(term, page), [ledger, term]));
+  const found = pages.loaded?.jobs.length ?? 0;
+
+  return (
+    <Screen
+      scrolls={false}
+      header={
+        <View style={layout.stack}>
+          <ScreenHeader title="Search jobs" />
+          <Field
+            label="Search"
+            hideLabel
+            placeholder="Name, details or worker"
+            autoFocus={navigation.isFocused()}
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="search"
+            value={typed}
+            onChangeText={setTyped}
+            leading={<Icon name="search" size={20} />}
+            trailing={
+              typed === '' ? undefined : (
+                <IconButton
+                  label="Clear"
+                  icon="close"
+                  ground="clear"
+                  ink="secondary"
+                  onPress={() => setTyped('')}
+                />
+              )
+            }
+          />
+        </View>
+      }
+    >
+      <RowList
+        rows={pages.loaded?.jobs}
+        onEndReached={pages.loadMore}
+        header={
+          found > 0 ? (
+            <AppText variant="label">
+              {pages.loaded?.hasMore ? `More than ${found} jobs` : countOf(found, 'job')}
+            </AppText>
+          ) : (
+            <ReadFailure of={[pages]} />
+          )
+        }
+        empty={
+          term === '' ? (
+            <InfoCard icon="search" title="Find any job" caption="Part of a word is enough." />
+          ) : (
+            <InfoCard
+              icon="search"
+              title="No jobs match"
+              caption="Try a shorter word, or a worker’s name."
+            />
+          )
+        }
+        renderRow={(job) => (
+          <SearchResult
+            job={job}
+            term={term}
+            onPress={() => navigation.navigate('DayJobs', { date: job.workDate, jobId: job.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+
+import { LoadingScreen } from '../../components/LoadingScreen';
+import { NameField } from '../../components/NameField';
+import { PasswordField } from '../../components/PasswordField';
+import { PhoneField } from '../../components/PhoneField';
+import { ProofFormScreen } from '../../components/ProofFormScreen';
+import { ownerEditRules } from '../../domain/formRules';
+import { confirmChange } from '../../feedback/toast';
+import { useForm } from '../../hooks/useForm';
+import { useKept } from '../../hooks/useKept';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useServices } from '../../hooks/useServices';
+import type { OwnerDetails } from '../../services/lock/OwnerService';
+
+const TITLE = 'Your details';
+
+function OwnerForm({ saved }: { saved: OwnerDetails }): ReactElement {
+  const { owner } = useServices();
+  const [details, setDetails] = useKept('details', saved);
+  const [password, setPassword] = useState('');
+  const values = useMemo(() => ({ ...details, current: password }), [details, password]);
+  const form = useForm(ownerEditRules, values, ({ current, ...typed }) => {
+    setPassword(current);
+    setDetails(typed);
+  });
+  const guard = useLeaveGuard(details.name !== saved.name || details.phone !== saved.phone);
+  const save = (): void =>
+    form.submit(async () => {
+      await owner.edit(values);
+      confirmChange('Details saved');
+      guard.leave();
+    });
+
+  return (
+    <ProofFormScreen
+      title={TITLE}
+      note="You will need this number if you forget the password."
+      action={form}
+      onSave={save}
+      sheet={guard.sheet}
+    >
+      <NameField {...form.field('name')} {...form.next('phone')} />
+      <PhoneField {...form.field('phone')} {...form.next('current')} />
+      <PasswordField
+        label="Password"
+        returnKeyType="done"
+        onSubmitEditing={save}
+        {...form.field('current')}
+      />
+    </ProofFormScreen>
+  );
+}
+
+export function OwnerDetailsScreen(): ReactElement {
+  const { owner } = useServices();
+  const query = useLiveQuery(useCallback(() => owner.details(), [owner]));
+  return query.data ? (
+    <OwnerForm saved={query.data} />
+  ) : (
+    <LoadingScreen title={TITLE} query={query} />
+  );
+}

@@ -1,0 +1,50 @@
+import Constants from 'expo-constants';
+import { useCallback, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ScreenshotSetting } from './ScreenshotSetting';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import { ReadFailure } from '../../components/ReadFailure';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../routes/routeParams';
+import { layout } from '../../theme/layout';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const { owner, lock } = useServices();
+  const details = useLiveQuery(useCallback(() => owner.details(), [owner]));
+  return (
+    <Screen
+      header={<ScreenHeader title="Settings" />}
+      footer={<Button label="Lock now" icon="lock" onPress={() => lock.lockNow()} />}
+    >
+      <ReadFailure of={[details]} />
+      <ListRow
+        icon="person"
+        title="Name and mobile number"
+        caption={details.data ? `${details.data.name} · ${details.data.phone}` : ' '}
+        onPress={() => navigation.navigate('OwnerDetails')}
+      />
+      <ListRow
+        icon="password"
+        title="Change password"
+        caption="Asked at launch and after 5 minutes away."
+        onPress={() => navigation.navigate('ChangePassword')}
+      />
+      <ListRow
+        icon="backup"
+        title="Backup / Restore"
+        caption="Keep a copy away from this phone."
+        onPress={() => navigation.navigate('Backup')}
+      />
+      <ScreenshotSetting />
+      <View style={layout.centred}>
+        <AppText variant="caption">Bandal {Constants.expoConfig?.version}</AppText>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Statistics } from './useStatistics';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ChoiceField } from '../../components/ChoiceField';
+import { FieldPair } from '../../components/FieldPair';
+import { Figures, moneyFigures, type Figure } from '../../components/Figures';
+import { InfoCard } from '../../components/InfoCard';
+import { Notice } from '../../components/Notice';
+import { ReadFailure } from '../../components/ReadFailure';
+import { formatDate } from '../../domain/dates';
+import { formatMargin, profitOf, type Totals } from '../../domain/figures';
+import type { Period } from '../../domain/period';
+import { groupDigits } from '../../domain/text';
+import { layout } from '../../theme/layout';
+
+function periodFigures(totals: Totals): Figure[] {
+  return [
+    ...moneyFigures(totals),
+    { label: 'Jobs', value: groupDigits(totals.jobs) },
+    { label: 'Margin', value: formatMargin(totals), color: profitOf(totals) < 0 ? 'loss' : 'text' },
+  ];
+}
+
+interface Props {
+  statistics: Statistics;
+  onPickEnd: (end: keyof Period) => void;
+}
+
+/** The period's controls, and its totals once it has been queried. */
+export function PeriodSummary({ statistics, onPickEnd }: Props): ReactElement {
+  const { period, problem, totals } = statistics;
+  return (
+    <View style={layout.stack}>
+      <Card>
+        <FieldPair>
+          <ChoiceField
+            label="From"
+            icon="calendar"
+            value={formatDate(period.from, 'plain')}
+            onPress={() => onPickEnd('from')}
+          />
+          <ChoiceField
+            label="To"
+            icon="calendar"
+            value={formatDate(period.to, 'plain')}
+            onPress={() => onPickEnd('to')}
+          />
+        </FieldPair>
+        <Notice icon="info" says={problem !== null && { message: problem }} />
+        <Button
+          label="Query"
+          icon="search"
+          disabled={problem !== null}
+          busy={statistics.busy}
+          onPress={statistics.query}
+        />
+      </Card>
+      <ReadFailure of={statistics.reads} />
+      {totals?.jobs === 0 && (
+        <InfoCard
+          icon="statistics"
+          title="No jobs in this period"
+          caption="Choose other dates and query again."
+        />
+      )}
+      {totals && totals.jobs > 0 && (
+        <Card>
+          <Figures figures={periodFigures(totals)} />
+        </Card>
+      )}
+    </View>
+  );
+}

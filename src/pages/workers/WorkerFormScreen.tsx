@@ -1,0 +1,98 @@
+import { useCallback, type ReactElement } from 'react';
+
+import { Card } from '../../components/Card';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { EditButtons } from '../../components/EditButtons';
+import { Field } from '../../components/Field';
+import { Icon } from '../../components/Icon';
+import { LoadingScreen } from '../../components/LoadingScreen';
+import { NameField } from '../../components/NameField';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { LIMITS, workerRules } from '../../domain/formRules';
+import { countOf } from '../../domain/text';
+import { confirmChange } from '../../feedback/toast';
+import { useForm } from '../../hooks/useForm';
+import { useKept } from '../../hooks/useKept';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../routes/routeParams';
+import type { WorkerView } from '../../services/WorkerService';
+
+function WorkerForm({ id, worker, jobCount }: WorkerView & { id: string }): ReactElement {
+  const { workers } = useServices();
+  const saved = { name: worker?.name ?? '', contact: worker?.contact ?? '' };
+  const [values, setValues] = useKept('values', saved);
+  const [deleting, setDeleting] = useKept('deleting', false);
+  const form = useForm(workerRules, values, setValues);
+  const guard = useLeaveGuard(values.name !== saved.name || values.contact !== saved.contact);
+
+  const finish = (message: string): void => {
+    confirmChange(message);
+    guard.leave();
+  };
+  const save = (): void =>
+    form.submit(() => workers.save(id, values).then(() => finish('Worker saved')));
+
+  const deletion = deleting && worker && (
+    <ConfirmSheet
+      title={`Delete ${worker.name}?`}
+      message={
+        jobCount === 0
+          ? 'This worker is on no job.'
+          : `This worker is on ${countOf(jobCount, 'job')}. The name and pay stay there, marked “(deleted)”.`
+      }
+      confirmLabel="Delete"
+      onConfirm={() => workers.remove(id).then(() => finish('Worker deleted'))}
+      onClose={() => setDeleting(false)}
+    />
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={worker ? 'Edit worker' : 'New worker'} />}
+      sheet={guard.sheet ?? deletion}
+      footer={
+        <EditButtons
+          action={form}
+          saveLabel="Save"
+          canDelete={worker !== null}
+          onSave={save}
+          onDelete={() => setDeleting(true)}
+        />
+      }
+    >
+      <Card>
+        <NameField
+          autoFocus={worker === null}
+          hint={jobCount > 0 ? 'Past jobs keep the name that they were logged with.' : undefined}
+          {...form.field('name')}
+          {...form.next('contact')}
+        />
+        <Field
+          label="Contact"
+          placeholder="Optional"
+          limit={LIMITS.contact}
+          leading={<Icon name="phone" size={20} />}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="done"
+          onSubmitEditing={save}
+          {...form.field('contact')}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+export function WorkerFormScreen({ route }: ScreenProps<'WorkerForm'>): ReactElement {
+  const id = route.params.workerId;
+  const { workers } = useServices();
+  const query = useLiveQuery(useCallback(() => workers.open(id), [workers, id]));
+  return query.data ? (
+    <WorkerForm id={id} {...query.data} />
+  ) : (
+    <LoadingScreen title="Worker" query={query} />
+  );
+}
