@@ -14,7 +14,6 @@ const config: ExpoConfig = {
   slug: 'bandal',
   version,
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   updates: { enabled: false },
   ios: {

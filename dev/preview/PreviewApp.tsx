@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
+import './animateInJavaScript';
 import { createBrowserDevice } from './createBrowserDevice';
 import { drawSitePhoto } from './drawSitePhoto';
 import { settings } from './settings';

@@ -39,6 +39,7 @@ export function browserPhotoPicker(): PhotoPicker {
     openSettings: async () => {
       access = 'granted';
     },
+    readCopy: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
     discardCopy: async (uri) => URL.revokeObjectURL(uri),
     discardAllCopies: async () => undefined,
   };

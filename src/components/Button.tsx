@@ -40,10 +40,11 @@ export function Button({
   const palette = TONES[tone];
   const [ground, ink] = [colors[palette.ground], colors[palette.ink]];
   const response = usePressResponse(disabled);
+  // Two buttons share a narrow row only without their icons.
   const tight = useIsNarrow() && grow !== undefined;
 
   const renderIcon = (): ReactElement => (
-    <View aria-hidden style={[layout.centred, palette.ink === 'onDark' && !tight && styles.well]}>
+    <View aria-hidden style={[layout.centred, palette.ink === 'onDark' && styles.well]}>
       {icon && !busy ? (
         <Icon name={icon} color={palette.icon} size={20} />
       ) : (
@@ -63,10 +64,10 @@ export function Button({
       buttonColor={ground}
       textColor={ink}
       theme={{ colors: { surfaceDisabled: ground, onSurfaceDisabled: ink } }}
-      icon={icon || busy ? renderIcon : undefined}
+      icon={(icon && !tight) || busy ? renderIcon : undefined}
       maxFontSizeMultiplier={fontScaleLimits.control}
       style={[styles.button, { flexGrow: grow }, response.style]}
-      contentStyle={[styles.content, tight && styles.tight]}
+      contentStyle={styles.content}
       labelStyle={styles.label}
       {...response.handlers}
     >
@@ -78,7 +79,6 @@ export function Button({
 const styles = StyleSheet.create({
   button: { borderRadius: radii.row },
   content: { minHeight: sizes.button, paddingHorizontal: 6 },
-  tight: { paddingHorizontal: 2 },
   label: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
   well: { width: 32, height: 32, borderRadius: 10, backgroundColor: colors.onDarkWash },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Tappable } from './Tappable';
+import { AreaButton, TapArea } from './TapArea';
 import { layout } from '../theme/layout';
 import { colors, radii, sizes } from '../theme/tokens';
 
@@ -16,20 +16,15 @@ interface Props {
 
 export function Checkbox({ label, caption, checked, onChange }: Props): ReactElement {
   return (
-    <Tappable
-      role="checkbox"
-      aria-checked={checked}
-      label={label}
-      accessibilityHint={caption}
-      onPress={() => onChange(!checked)}
-      style={[layout.row, styles.target]}
-    >
+    <TapArea onPress={() => onChange(!checked)} style={[layout.row, styles.target]}>
       {checked ? <Icon name="check" variant="Bold" size={28} /> : <View style={styles.ring} />}
       <View style={layout.fill}>
-        <AppText variant="strong">{label}</AppText>
+        <AreaButton role="checkbox" aria-checked={checked} label={label}>
+          <AppText variant="strong">{label}</AppText>
+        </AreaButton>
         <AppText variant="caption">{caption}</AppText>
       </View>
-    </Tappable>
+    </TapArea>
   );
 }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
-import { Tappable } from './Tappable';
+import { AreaButton, TapArea } from './TapArea';
 import { layout } from '../theme/layout';
 import { surfaces } from '../theme/surfaces';
 
@@ -23,15 +23,13 @@ export function ChoiceField({ label, value, icon, error, onPress }: Props): Reac
       <AppText variant="label" aria-hidden>
         {label}
       </AppText>
-      <Tappable
-        label={label}
-        accessibilityValue={{ text: value }}
-        onPress={onPress}
-        style={[layout.tightRow, surfaces.field]}
-      >
-        <AppText style={layout.fill}>{value}</AppText>
+      <TapArea onPress={onPress} style={[layout.tightRow, surfaces.field]}>
+        <AreaButton label={label} />
+        <AppText style={layout.fill} numberOfLines={2}>
+          {value}
+        </AppText>
         <Icon name={icon} size={18} />
-      </Tappable>
+      </TapArea>
       <FieldError message={error} />
     </View>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { AreaButton } from './TapArea';
 import { layout } from '../theme/layout';
 import { colors, radii } from '../theme/tokens';
 
@@ -11,10 +12,11 @@ export interface EmblemProps {
   caption?: string;
   /** Without one, the tile shows the title's first letter. */
   icon?: IconName;
+  selected?: boolean;
 }
 
 /** A tile, a title and a caption: the start of every row. */
-export function Emblem({ title, caption, icon }: EmblemProps): ReactElement {
+export function Emblem({ title, caption, icon, selected }: EmblemProps): ReactElement {
   return (
     <View style={styles.emblem}>
       <View aria-hidden style={[layout.centred, styles.tile]}>
@@ -26,8 +28,10 @@ export function Emblem({ title, caption, icon }: EmblemProps): ReactElement {
           </AppText>
         )}
       </View>
-      <View style={layout.shrink}>
-        <AppText variant="strong">{title}</AppText>
+      <View style={[layout.shrink, layout.spacer]}>
+        <AreaButton label={title} accessibilityState={{ selected }}>
+          <AppText variant="strong">{title}</AppText>
+        </AreaButton>
         {caption ? <AppText variant="caption">{caption}</AppText> : null}
       </View>
     </View>

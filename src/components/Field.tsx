@@ -1,5 +1,11 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type FocusEvent, type TextInput, type TextInputProps } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type FocusEvent,
+  type TextInput,
+  type TextInputProps,
+} from 'react-native';
 import { TextInput as PaperInput } from 'react-native-paper';
 
 import { AppText } from './AppText';
@@ -109,8 +115,8 @@ const styles = StyleSheet.create({
   fewLines: { minHeight: 72, maxHeight: 180, paddingTop: 14, paddingBottom: 14 },
   filling: { flex: 1, overflow: 'hidden' },
   outline: { borderRadius: radii.field, borderWidth: 2 },
-  afterLeading: { paddingLeft: 44 },
-  beforeTrailing: { paddingRight: sizes.touch },
+  afterLeading: { marginLeft: 26 },
+  beforeTrailing: { marginRight: 32 },
   adornment: {
     position: 'absolute',
     top: 0,
@@ -118,6 +124,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  leading: { left: 12, width: 28, pointerEvents: 'none' },
+  leading: { left: 12, width: 24, pointerEvents: 'none' },
   trailing: { right: 2 },
 });

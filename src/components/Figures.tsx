@@ -14,7 +14,7 @@ export interface Figure {
 }
 
 const AROUND_FIGURES = 2 * (sizes.gutter + 16);
-const DIGIT_WIDTH = 10;
+const DIGIT_WIDTH_EM = 0.59;
 const CAPITAL_WIDTH = 8.2;
 const COLUMN_GAP = 6;
 
@@ -32,18 +32,27 @@ export function moneyFigures(totals: Totals | undefined, labourLabel = 'Labour')
   ];
 }
 
-/** Up to three even columns, and fewer when the longest figure needs the room. */
+/** The most columns, then the largest type, in which the longest figure stays on one line. */
+function fit(figures: Figure[], room: number): { columns: number; fontSize: number } {
+  for (const columns of [3, 2]) {
+    const fontSize = [16, 15, 14].find((size) =>
+      figures.every(
+        ({ label, value }) =>
+          Math.max(label.length * CAPITAL_WIDTH, value.length * size * DIGIT_WIDTH_EM) +
+            COLUMN_GAP <=
+          room / columns,
+      ),
+    );
+    if (fontSize) return { columns, fontSize };
+  }
+  return { columns: 1, fontSize: 15 };
+}
+
 export function Figures({ figures }: { figures: Figure[] }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const widest = Math.max(
-    ...figures.flatMap(({ label, value }) => [
-      label.length * CAPITAL_WIDTH,
-      value.length * DIGIT_WIDTH,
-    ]),
-  );
-  const needed = widest * Math.min(fontScale, fontScaleLimits.control) + COLUMN_GAP;
-  const fitting = Math.floor((Math.min(width, sizes.column) - AROUND_FIGURES) / needed);
-  const minWidth = `${Math.floor(100 / Math.max(1, Math.min(3, fitting)))}%` as const;
+  const room = Math.min(width, sizes.column) - AROUND_FIGURES;
+  const { columns, fontSize } = fit(figures, room / Math.min(fontScale, fontScaleLimits.control));
+  const minWidth = `${Math.floor(100 / columns)}%` as const;
 
   return (
     <View style={styles.grid}>
@@ -52,7 +61,13 @@ export function Figures({ figures }: { figures: Figure[] }): ReactElement {
           <AppText variant="label" inControl>
             {label}
           </AppText>
-          <AppText variant="section" color={color} style={styles.value} figures inControl>
+          <AppText
+            variant="section"
+            color={color}
+            style={[styles.value, { fontSize }]}
+            figures
+            inControl
+          >
             {value}
           </AppText>
         </View>
@@ -64,5 +79,5 @@ export function Figures({ figures }: { figures: Figure[] }): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
   cell: { maxWidth: '100%' },
-  value: { fontSize: 16, minHeight: 22 },
+  value: { minHeight: 22 },
 });

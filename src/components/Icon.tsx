@@ -23,7 +23,6 @@ import InfoCircle from 'iconsax-react-native/dist/esm/InfoCircle';
 import Lock from 'iconsax-react-native/dist/esm/Lock';
 import Mobile from 'iconsax-react-native/dist/esm/Mobile';
 import More from 'iconsax-react-native/dist/esm/More';
-import PasswordCheck from 'iconsax-react-native/dist/esm/PasswordCheck';
 import People from 'iconsax-react-native/dist/esm/People';
 import Printer from 'iconsax-react-native/dist/esm/Printer';
 import Repeat from 'iconsax-react-native/dist/esm/Repeat';
@@ -62,7 +61,6 @@ const ICONS = {
   missingPhoto: GallerySlash,
   more: More,
   next: ArrowRight2,
-  password: PasswordCheck,
   person: User,
   phone: Mobile,
   previous: ArrowLeft2,

@@ -35,12 +35,11 @@ export function JobRow({
   const totals = totalsOf([job]);
   const profit = profitOf(totals);
   const money = `Income\u00A0${formatWon(totals.income)} · Labour\u00A0${formatWon(totals.labour)}`;
-  const spoken = [job.name, overline, money, `Profit ${formatWon(profit)}`];
 
   return (
     <View style={[surfaces.row, styles.row, selected && surfaces.selected]}>
       <Tappable
-        label={spoken.filter(Boolean).join(', ')}
+        label={null}
         accessibilityState={{ selected }}
         onPress={onPress}
         style={[styles.body, onMore && styles.beforeMore]}
@@ -79,5 +78,5 @@ const styles = StyleSheet.create({
   body: { flex: 1, paddingHorizontal: 14, paddingVertical: 10 },
   beforeMore: { paddingRight: 0 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  name: { flexGrow: 1, flexBasis: 130 },
+  name: { flexGrow: 1, flexBasis: 130, minWidth: 0 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { Emblem, type EmblemProps } from './Emblem';
 import { Icon } from './Icon';
-import { Tappable } from './Tappable';
+import { TapArea } from './TapArea';
 import { layout } from '../theme/layout';
 import { surfaces } from '../theme/surfaces';
 
@@ -12,7 +12,6 @@ interface Props extends EmblemProps {
   onPress: () => void;
   /** Shown at the end, in place of the arrow. */
   amount?: string;
-  selected?: boolean;
   disabled?: boolean;
   inSheet?: boolean;
 }
@@ -26,10 +25,7 @@ export function ListRow({
   ...emblem
 }: Props): ReactElement {
   return (
-    <Tappable
-      label={amount ? `${emblem.title}, ${amount}` : emblem.title}
-      accessibilityHint={emblem.caption}
-      accessibilityState={{ selected }}
+    <TapArea
       onPress={onPress}
       disabled={disabled}
       style={[
@@ -40,7 +36,7 @@ export function ListRow({
         inSheet && surfaces.sunken,
       ]}
     >
-      <Emblem {...emblem} />
+      <Emblem selected={selected} {...emblem} />
       {amount ? (
         <AppText variant="strong" figures inControl style={styles.amount}>
           {amount}
@@ -48,7 +44,7 @@ export function ListRow({
       ) : (
         <Icon name="next" color="secondary" size={18} />
       )}
-    </Tappable>
+    </TapArea>
   );
 }
 

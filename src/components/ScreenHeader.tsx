@@ -29,7 +29,7 @@ export function ScreenHeader({ title, caption, children }: Props): ReactElement 
           {title}
         </AppText>
         {caption ? (
-          <AppText variant="caption" numberOfLines={3} inControl>
+          <AppText variant="caption" numberOfLines={2} inControl>
             {caption}
           </AppText>
         ) : null}

@@ -9,11 +9,11 @@ import {
 
 import { usePressResponse } from '../hooks/usePressResponse';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+export const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
-  /** Required, so that no control is nameless to a screen reader. */
-  label: string;
+interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  /** Required, so that no control is nameless. Null has a screen reader say all the text inside. */
+  label: string | null;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -24,7 +24,7 @@ export function Tappable({ label, onPress, style, ...rest }: TappableProps): Rea
   return (
     <AnimatedPressable
       role="button"
-      aria-label={label}
+      aria-label={label ?? undefined}
       onPress={() => onPress()}
       style={[style, response.style]}
       {...response.handlers}

@@ -4,6 +4,7 @@ import { object, type ObjectShape } from 'yup';
 import { FIRST_YEAR, isWorkDate, LAST_YEAR } from './dates';
 import { storedText, storedWon, wholeNumber } from './fieldRules';
 import { documentRules, jobRules, LIMITS, ownerRules, workerName, workerRules } from './formRules';
+import { JPEG_SIGNATURE } from './jpeg';
 import { roundsOf } from './passwordHash';
 import type { Job, Participant, Photo, Profile, TextDocument, Worker } from './records';
 import type { Rules } from './validation';
@@ -45,15 +46,14 @@ const uuid = lowerCase.matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'T
 const dated = { id: uuid, createdAt: instant, updatedAt: instant } satisfies ObjectShape;
 const count = wholeNumber(0);
 
-export const backupHeadRules = object({
-  createdAt: instant,
-  counts: object({
-    workers: count,
-    jobs: count,
-    photos: count,
-    participants: count,
-    documents: count,
-  }),
+export const backupHeadRules = object({ createdAt: instant });
+
+export const backupCountRules: Rules<Counts> = object({
+  workers: count,
+  jobs: count,
+  photos: count,
+  participants: count,
+  documents: count,
 });
 
 export const backupProfileRules: Rules<Profile> = ownerRules.shape({
@@ -92,8 +92,6 @@ export const backupRecordRules: { [List in ListName]: Rules<Omit<ListedRecord[Li
   }),
   documents: documentRules.shape(dated),
 };
-
-export const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 
 // iOS skips characters that are not base64 when it decodes, so the alphabet is checked here.
 function isJpegInBase64(text: string): boolean {

@@ -19,7 +19,7 @@ const DATE_STYLES = {
 } as const;
 
 // Work dates are stepped in UTC, where every day has 24 hours.
-const calendarDay = (date: WorkDate  ): moment.Moment => moment.utc(date, WORK_DATE);
+const calendarDay = (date: WorkDate): moment.Moment => moment.utc(date, WORK_DATE);
 
 export function isWorkDate(text: string): boolean {
   const day = moment.utc(text, WORK_DATE, true);
@@ -51,7 +51,7 @@ export function monthOf(date: WorkDate): Month {
   return date.slice(0, 7);
 }
 
-export function formatDate(date: WorkDate  , style: keyof typeof DATE_STYLES): string {
+export function formatDate(date: WorkDate, style: keyof typeof DATE_STYLES): string {
   return calendarDay(date).format(DATE_STYLES[style]);
 }
 

@@ -65,6 +65,8 @@ export interface PhotoImport {
   jobId: string;
   sourceUri: string;
   takenAt: Instant;
+  /** How many later launches have taken it up. */
+  resumes: number;
 }
 
 /** The job form exactly as typed, valid or not. */

@@ -6,10 +6,8 @@ import { Refusal } from './errors';
 export const UNFINISHED = 'unfinished';
 
 export interface Rules<Value> {
-  validateSync(
-    input: unknown,
-    options: { abortEarly: boolean; stripUnknown: boolean; disableStackTrace: boolean },
-  ): Value;
+  fields: object;
+  validateSync(input: unknown, options: { abortEarly: boolean; disableStackTrace: boolean }): Value;
 }
 
 export interface Problem {
@@ -28,11 +26,12 @@ export class InvalidInput extends Refusal {
 }
 
 /** The input in its stored form. Throws `InvalidInput` if it breaks a rule. */
-export function accept<Value>(rules: Rules<Value>, input: unknown): Value {
+export function accept<Value>(rules: Rules<Value>, input: object): Value {
+  // Unknown keys are dropped here, since yup would take one such as "constructor" for a rule.
+  const known = Object.entries(input).filter(([key]) => Object.hasOwn(rules.fields, key));
   try {
-    return rules.validateSync(input, {
+    return rules.validateSync(Object.fromEntries(known), {
       abortEarly: false,
-      stripUnknown: true,
       disableStackTrace: true,
     });
   } catch (error) {
@@ -47,7 +46,7 @@ export function accept<Value>(rules: Rules<Value>, input: unknown): Value {
   }
 }
 
-export function problemsWith(rules: Rules<unknown>, input: unknown): Problem[] {
+export function problemsWith(rules: Rules<unknown>, input: object): Problem[] {
   try {
     accept(rules, input);
     return [];

@@ -24,12 +24,13 @@ interface Answer<Data> {
 /** Reads while the screen is visible: on arrival, and after each write. `read` must be memoised. */
 export function useLiveQuery<Data>(read: () => Promise<Data>): LiveQuery<Data> {
   const { onChange } = useServices();
-  const visible = useIsFocused();
   const [answer, setAnswer] = useState<Answer<Data>>({ read: null });
+  // A screen that a relock rebuilt under another reads once, so that going back finds it ready.
+  const wanted = useIsFocused() || answer.read === null;
   const [reloads, reload] = useReducer((count: number) => count + 1, 0);
 
   useEffect(() => {
-    if (!visible) return;
+    if (!wanted) return;
     let newest = 0;
     const load = (): void => {
       const turn = ++newest;
@@ -44,7 +45,7 @@ export function useLiveQuery<Data>(read: () => Promise<Data>): LiveQuery<Data> {
       newest++;
       stop();
     };
-  }, [read, visible, reloads, onChange]);
+  }, [read, wanted, reloads, onChange]);
 
   const current = answer.read === read ? answer : undefined;
   return { data: current?.data, latest: answer.data, failed: current?.failed ?? false, reload };

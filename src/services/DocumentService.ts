@@ -17,12 +17,13 @@ export class DocumentService {
     return this.context.database.read(({ documents }) => documents.get(id));
   }
 
-  /** Unchanged text keeps its date, and a new document with no text is not stored. */
-  save(id: string, input: DocumentInput): Promise<void> {
+  /** Unchanged text keeps its date, and a new document with no text is dropped. */
+  save(id: string, input: DocumentInput, isNew = true): Promise<void> {
     return this.context.database.writeQuietly(async ({ documents }) => {
       const { title, body } = accept(documentRules, input);
+      if (isNew && title === '' && body.trim() === '') return documents.remove(id);
       const stored = await documents.get(id);
-      if (title === (stored?.title ?? '') && body === (stored?.body ?? '')) return;
+      if (title === stored?.title && body === stored.body) return;
       const now = timestamp(this.context);
       await documents.put({ id, title, body, createdAt: stored?.createdAt ?? now, updatedAt: now });
     });

@@ -42,7 +42,7 @@ export function MonthChooser({
   const monthChoice = (offset: number): Choice => {
     const choice = `${year}-${String(offset + 1).padStart(2, '0')}`;
     return {
-      label: formatDate(choice, 'month'),
+      label: formatDate(choice, 'shortMonth'),
       text: formatDate(choice, 'monthName'),
       current: choice === month,
       onPress: () => onChoose(choice),

@@ -10,7 +10,7 @@ import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 import { Icon } from '../Icon';
 import { StepButtons } from '../StepButtons';
-import { Tappable } from '../Tappable';
+import { AreaButton, TapArea } from '../TapArea';
 
 interface Props {
   month: Month;
@@ -30,18 +30,13 @@ export function MonthHeader({
   const narrow = useIsNarrow();
   return (
     <View style={layout.tightRow}>
-      <Tappable
-        label="Choose month"
-        accessibilityHint={formatDate(month, 'month')}
-        aria-expanded={choosing}
-        onPress={onToggleChooser}
-        style={styles.title}
-      >
+      <TapArea onPress={onToggleChooser} style={styles.title}>
         <AppText variant={narrow ? 'section' : 'title'} style={layout.shrink} inControl>
           {formatDate(month, narrow ? 'shortMonth' : 'month')}
         </AppText>
         <Icon name="down" color="secondary" size={14} />
-      </Tappable>
+        <AreaButton label="Choose month" aria-expanded={choosing} />
+      </TapArea>
       <Chip label="Today" onPress={onToday} />
       <StepButtons
         unit="month"

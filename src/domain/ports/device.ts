@@ -17,7 +17,7 @@ export interface Scheduler {
   yieldToScreen(): Promise<void>;
 }
 
-export interface Randomness {
+interface Randomness {
   uuid(): string;
   hex(bytes: number): string;
 }
@@ -27,7 +27,7 @@ export interface Presence {
   subscribe(listener: (place: 'background' | 'foreground') => void): () => void;
 }
 
-export interface DepartureStore {
+interface DepartureStore {
   save(departure: Departure): Promise<void>;
   load(): Promise<Departure | null>;
 }

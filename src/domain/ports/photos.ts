@@ -18,6 +18,7 @@ export interface PhotoPicker {
   /** What was picked while the system had closed the app. Given once. */
   interruptedPick(): Promise<PickedPhoto[]>;
   openSettings(): Promise<void>;
+  readCopy(uri: string): Promise<Uint8Array>;
   discardCopy(uri: string): Promise<void>;
   /** Removes every working copy that picking, resizing and showing photos left. */
   discardAllCopies(): Promise<void>;

@@ -32,20 +32,20 @@ export interface ProfileRepository {
   setAttempts(attempts: Attempts): Promise<void>;
 }
 
-export type FlagName = 'allowScreenshots' | 'wipeUnfinished' | 'pickingForJob';
+type FlagName = 'allowScreenshots' | 'wipeUnfinished' | 'pickingForJob';
 
 /** Facts about this phone. They are in no backup. */
-export interface FlagRepository {
+interface FlagRepository {
   get(name: FlagName): Promise<string | null>;
   set(name: FlagName, value: string | null): Promise<void>;
 }
 
-export interface WorkerRepository extends RecordTable<Worker> {
+interface WorkerRepository extends RecordTable<Worker> {
   list(): Promise<Worker[]>;
   jobCount(id: string): Promise<number>;
 }
 
-export interface JobRepository extends RecordTable<Job> {
+interface JobRepository extends RecordTable<Job> {
   /** Marks the job as changed, when its crew or photos are. */
   touch(id: string, at: Instant): Promise<void>;
 }
@@ -84,7 +84,7 @@ export interface PhotoRepository {
   filesIn(folder: string): Promise<string[]>;
 }
 
-export interface PhotoImportRepository extends RecordTable<PhotoImport> {
+interface PhotoImportRepository extends RecordTable<PhotoImport> {
   list(): Promise<PhotoImport[]>;
 }
 
@@ -95,7 +95,7 @@ export interface DraftRepository extends RecordTable<JobDraft> {
   latestUnsaved(): Promise<JobDraft | null>;
 }
 
-export interface DocumentRepository extends RecordTable<TextDocument> {
+interface DocumentRepository extends RecordTable<TextDocument> {
   headings(): Promise<DocumentHeading[]>;
 }
 

@@ -61,6 +61,7 @@ export function expoPhotoPicker(cache: Folder): PhotoPicker {
       return result && 'assets' in result ? photosOf(result) : [];
     },
     openSettings: () => Linking.openSettings(),
+    readCopy: async (uri) => new File(uri).bytes(),
     discardCopy: async (uri) => {
       // A content:// address would be the album's original.
       const copy = uri.startsWith('file:') ? new File(uri) : null;

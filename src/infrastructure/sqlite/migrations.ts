@@ -81,7 +81,8 @@ export const MIGRATIONS: readonly string[] = [
     id TEXT NOT NULL UNIQUE,
     job_id TEXT NOT NULL,
     source_uri TEXT NOT NULL,
-    taken_at TEXT NOT NULL
+    taken_at TEXT NOT NULL,
+    resumes INTEGER NOT NULL
   ) STRICT;
 
   CREATE TABLE documents (

@@ -1,5 +1,6 @@
 import { columnsOf, oneNumber, placeholders, valuesOf } from './tables';
 import { LIST_NAMES, type ListName } from '../../domain/backupFormat';
+import { PHOTOS_PER_JOB } from '../../domain/photoRules';
 import type { SqlDriver } from '../../domain/ports/database';
 import type { StagingRepository } from '../../domain/ports/repositories';
 
@@ -48,6 +49,7 @@ const FAULTS: Record<string, string> = {
     'job_id, worker_id',
     'worker_id IS NOT NULL',
   ),
+  [`A job has more than ${PHOTOS_PER_JOB} photos.`]: `SELECT 1 FROM staged_photos GROUP BY job_id HAVING count(*) > ${PHOTOS_PER_JOB}`,
   'A photo has two images.': repeated('images'),
   'A photo has no image.': dangling('photos', 'id', 'images'),
   'An image belongs to no photo.': dangling('images', 'id', 'photos'),

@@ -9,7 +9,7 @@ const FIELDS = {
   participants: ['id', 'jobId', 'workerId', 'workerNameSnapshot', 'laborCost'],
   documents: ['id', 'title', 'body', 'createdAt', 'updatedAt'],
   drafts: ['id', 'workDate', 'name', 'details', 'income'],
-  photo_imports: ['id', 'jobId', 'sourceUri', 'takenAt'],
+  photo_imports: ['id', 'jobId', 'sourceUri', 'takenAt', 'resumes'],
 };
 
 type TableName = keyof typeof FIELDS;

@@ -2,6 +2,7 @@ import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DayAgenda } from './DayAgenda';
+import { FailedPhotoRow } from './FailedPhotoRow';
 import { Greeting } from './Greeting';
 import { PillBar } from './PillBar';
 import { MonthCalendar } from '../../components/calendar/MonthCalendar';
@@ -11,7 +12,7 @@ import { IconButton } from '../../components/IconButton';
 import { ReadFailure } from '../../components/ReadFailure';
 import { Screen } from '../../components/Screen';
 import { monthOf } from '../../domain/dates';
-import type { WorkDate } from '../../domain/records';
+import type { JobSlot, WorkDate } from '../../domain/records';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
@@ -29,6 +30,7 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): 
   const select = (date: WorkDate): void => navigation.setParams({ date, chosenOn: today });
   const openDay = (date: WorkDate, jobId?: string): void =>
     navigation.navigate('DayJobs', { date, jobId });
+  const openJob = ({ workDate, id }: JobSlot): void => openDay(workDate, id);
 
   return (
     <Screen
@@ -66,6 +68,7 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): 
       }
     >
       <ReadFailure of={[monthView]} />
+      <FailedPhotoRow onOpen={openJob} />
       <Card style={styles.calendar}>
         <MonthCalendar
           month={month}
@@ -82,7 +85,7 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): 
           <Figures figures={moneyFigures(monthView.data?.totals)} />
         </Card>
       )}
-      <DayAgenda date={selected} onOpen={({ workDate, id }) => openDay(workDate, id)} />
+      <DayAgenda date={selected} onOpen={openJob} />
     </Screen>
   );
 }

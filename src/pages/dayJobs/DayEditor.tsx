@@ -30,6 +30,8 @@ interface Props {
   day: DayView;
   /** Ahead of `day` while it loads, so that quick steps add up. */
   requestedDate: WorkDate;
+  /** `day` is about to give way to another, so input must not land on it. */
+  switching: boolean;
   show: ShowDay;
 }
 
@@ -44,7 +46,7 @@ function crewSummary(job: JobWithCrew | null): string {
   return `${crewNames(job.crew)} · ${formatWon(totalsOf([job]).labour)}`;
 }
 
-export function DayEditor({ day, requestedDate, show }: Props): ReactElement {
+export function DayEditor({ day, requestedDate, switching, show }: Props): ReactElement {
   const navigation = useNavigation<ScreenProps<'DayJobs'>['navigation']>();
   const jobId = day.slot.id;
   const [sheet, openSheet] = useKept<DaySheet | null>('sheet', null);
@@ -82,14 +84,15 @@ export function DayEditor({ day, requestedDate, show }: Props): ReactElement {
         <EditButtons
           action={{ busy: form.busy, failure: form.failure ?? form.draftFailure }}
           canDelete={day.selected !== null}
-          onSave={form.save}
-          onDelete={() => openSheet({ kind: 'delete', jobId })}
+          onSave={() => !switching && form.save()}
+          onDelete={() => !switching && openSheet({ kind: 'delete', jobId })}
         />
       }
     >
       <DayJobList day={day} show={show} openSheet={openSheet} />
       <JobFormCard
         form={form}
+        editable={!switching}
         isNew={day.selected === null}
         unsaved={form.changed || (day.selected === null && photoCount > 0)}
         onNewJob={() => show(day.slot.workDate)}

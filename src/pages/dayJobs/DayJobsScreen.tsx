@@ -30,5 +30,7 @@ export function DayJobsScreen({ navigation, route }: ScreenProps<'DayJobs'>): Re
   }, [navigation, date, today]);
 
   if (!query.latest) return <LoadingScreen title={formatDate(date, 'withWeekday')} query={query} />;
-  return <DayEditor day={query.latest} requestedDate={date} show={show} />;
+  const { slot } = query.latest;
+  const switching = !query.data && (slot.workDate !== date || slot.id !== jobId);
+  return <DayEditor day={query.latest} requestedDate={date} switching={switching} show={show} />;
 }

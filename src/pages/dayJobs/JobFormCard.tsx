@@ -14,6 +14,7 @@ import { sizes } from '../../theme/tokens';
 
 interface Props {
   form: JobForm;
+  editable: boolean;
   isNew: boolean;
   unsaved: boolean;
   onNewJob: () => void;
@@ -24,6 +25,7 @@ interface Props {
 
 export function JobFormCard({
   form,
+  editable,
   isNew,
   unsaved,
   onNewJob,
@@ -56,6 +58,7 @@ export function JobFormCard({
       </View>
       <Field
         label="Job name"
+        editable={editable}
         limit={LIMITS.jobName}
         {...name}
         {...form.next('details')}
@@ -66,12 +69,13 @@ export function JobFormCard({
       )}
       <Field
         label="Details"
+        editable={editable}
         placeholder="Site, scope, anything to remember"
         multiline
         limit={LIMITS.jobDetails}
         {...form.field('details')}
       />
-      <MoneyField label="Income" {...form.field('income')} />
+      <MoneyField label="Income" editable={editable} {...form.field('income')} />
       {children}
     </Card>
   );
@@ -82,6 +86,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: 6,
     minHeight: sizes.touch,
     marginVertical: -7,

@@ -26,7 +26,7 @@ function Editor({ id, stored }: { id: string; stored: TextDocument | null }): Re
   const [typed, setTyped] = useKept('typed', opened);
   const [deleting, setDeleting] = useKept('deleting', false);
   const form = useForm(documentRules, typed, setTyped);
-  const autosave = useAutosave(id, opened, typed);
+  const autosave = useAutosave(id, stored, typed);
   const guard = useLeaveGuard(autosave.unsaved, autosave.saveNow);
 
   const deletion = deleting && (

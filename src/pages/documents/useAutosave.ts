@@ -17,9 +17,14 @@ interface Autosave {
 }
 
 /** Saves on a pause in typing, on going to the background and on unmounting, as at a relock. */
-export function useAutosave(id: string, opened: DocumentInput, typed: DocumentInput): Autosave {
+export function useAutosave(
+  id: string,
+  opened: DocumentInput | null,
+  typed: DocumentInput,
+): Autosave {
   const { documents } = useServices();
-  const [saved, setSaved] = useState(opened);
+  const [isNew] = useState(opened === null);
+  const [saved, setSaved] = useState(opened ?? { title: '', body: '' });
   const [failure, setFailure] = useState<Failure | null>(null);
   // Once a delete has begun, a late save would bring the document back.
   const removed = useRef(false);
@@ -28,7 +33,7 @@ export function useAutosave(id: string, opened: DocumentInput, typed: DocumentIn
   const saveNow = async (): Promise<boolean> => {
     if (removed.current) return true;
     try {
-      await documents.save(id, typed);
+      await documents.save(id, typed, isNew);
       setSaved(typed);
       setFailure(null);
       return true;

@@ -22,7 +22,7 @@ export function ForgotPasswordScreen({ navigation }: ScreenProps<'ForgotPassword
 
   return (
     <Screen header={<ScreenHeader title="Forgot password" />}>
-      <AppText color="secondary">
+      <AppText variant="note" color="secondary">
         The password is not stored anywhere, so it cannot be sent to you. There are two ways back
         in.
       </AppText>

@@ -30,9 +30,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         onPress={() => navigation.navigate('OwnerDetails')}
       />
       <ListRow
-        icon="password"
+        icon="lock"
         title="Change password"
-        caption="Asked at launch and after 5 minutes away."
+        caption="Asked for each time you open Bandal."
         onPress={() => navigation.navigate('ChangePassword')}
       />
       <ListRow

@@ -4,6 +4,7 @@ import {
   BACKUP_FORMAT,
   BACKUP_LIMITS,
   BACKUP_VERSION,
+  backupCountRules,
   backupHeadRules,
   backupImageRules,
   backupProfileRules,
@@ -78,14 +79,15 @@ export class BackupChecker {
     if (!this.singles.has('format')) throw new InvalidBackup(ANOTHER_FORMAT);
     if (!this.singles.has('version')) throw new InvalidBackup('It has no version.');
     const head = checked(backupHeadRules, Object.fromEntries(this.singles), 'The heading');
+    const counts = checked(backupCountRules, this.singles.get('counts'), 'The table of counts');
     const profile = checked(backupProfileRules, this.singles.get('profile'), 'The profile');
     for (const list of LIST_NAMES) {
       const found = this.seen.get(list) ?? 0;
-      if (found !== head.counts[list]) {
-        throw new InvalidBackup(`It should hold ${head.counts[list]} ${list} but holds ${found}.`);
+      if (found !== counts[list]) {
+        throw new InvalidBackup(`It should hold ${counts[list]} ${list} but holds ${found}.`);
       }
     }
-    return { ...head, profile };
+    return { ...head, counts, profile };
   }
 
   private checkKind(): void {

@@ -5,7 +5,7 @@ import type { Instant } from '../../domain/records';
 
 export type BackupAction = 'backup' | 'restore';
 
-export interface RestoreOffer {
+interface RestoreOffer {
   createdAt: Instant;
   counts: Counts;
   jobsChangedSince: number;

@@ -2,10 +2,10 @@ import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
   backupFileName,
-  JPEG_SIGNATURE,
   LIST_NAMES,
   type Counts,
 } from '../../domain/backupFormat';
+import { JPEG_SIGNATURE, startsAsJpeg } from '../../domain/jpeg';
 import type { Folder, TextWriter } from '../../domain/ports/files';
 import type { Repositories } from '../../domain/ports/repositories';
 import type { Instant, Photo } from '../../domain/records';
@@ -36,7 +36,7 @@ async function jpegSize(folder: Folder, file: string): Promise<number> {
   if (size === 0) return 0;
   const reader = await folder.openReader(file);
   const start = await reader.read(JPEG_SIGNATURE.length).finally(() => reader.close());
-  return JPEG_SIGNATURE.every((byte, index) => start[index] === byte) ? size : 0;
+  return startsAsJpeg(start) ? size : 0;
 }
 
 /** Writes everything before the images, and gives the images to write. */

@@ -1,5 +1,6 @@
 import { createCell } from '../../domain/cell';
 import { explain, isStorageFull, Refusal, tidyUp, type Failure } from '../../domain/errors';
+import { isCutOffJpeg } from '../../domain/jpeg';
 import { JOB_IS_FULL, PHOTOS_PER_JOB, timeTaken } from '../../domain/photoRules';
 import type { PickedPhoto, ResizedPhoto } from '../../domain/ports/photos';
 import { createQueue } from '../../domain/queue';
@@ -16,6 +17,8 @@ export interface ImportProgress extends PhotoImport {
 
 // Android reports success for a JPEG that a full disk cut short, so space is checked first.
 const ROOM_FOR_ONE_PHOTO = 4_000_000;
+// A photo too large for the phone's memory must not close the app after every unlock.
+const UNASKED_RESUMES = 2;
 
 /**
  * Resizes and stores picked photos one at a time. It outlives the screens, and notes each photo
@@ -37,6 +40,7 @@ export class PhotoImporter {
       jobId,
       sourceUri: uri,
       takenAt: timeTaken(exifTime, clock.now()),
+      resumes: 0,
     }));
     // If the note cannot be written, the imports still run and report their own failure.
     await tidyUp(
@@ -50,8 +54,13 @@ export class PhotoImporter {
 
   /** Takes up the photos that an earlier run did not finish. */
   async resume(): Promise<void> {
-    const noted = await this.context.database.read(({ photoImports }) => photoImports.list());
-    this.start(noted.filter(({ id }) => this.find(id) === undefined));
+    const noted = await this.context.database.writeQuietly(async ({ photoImports }) => {
+      const items = (await photoImports.list()).filter(({ id }) => this.find(id) === undefined);
+      for (const item of items) await photoImports.put({ ...item, resumes: item.resumes + 1 });
+      return items;
+    });
+    this.list(noted, { message: 'Bandal closed before it was stored' });
+    this.start(noted.filter((item) => item.resumes < UNASKED_RESUMES));
   }
 
   retry(importId: string): void {
@@ -79,9 +88,7 @@ export class PhotoImporter {
   }
 
   private start(items: PhotoImport[]): void {
-    if (items.length === 0) return;
-    this.unlist(items);
-    this.imports.set([...this.imports.get(), ...items.map((item) => ({ ...item, failure: null }))]);
+    this.list(items, null);
     for (const item of items) void this.oneAtATime(() => this.run(item));
   }
 
@@ -93,10 +100,7 @@ export class PhotoImporter {
       this.unlist([item]);
     } catch (error) {
       // The picker's copy stays: for a camera shot it is the only one, and Try again needs it.
-      const failure = explain(error);
-      this.imports.set(
-        this.imports.get().map((other) => (other.id === item.id ? { ...other, failure } : other)),
-      );
+      if (this.find(item.id)) this.list([item], explain(error));
     }
   }
 
@@ -125,6 +129,8 @@ export class PhotoImporter {
 
   private async resize(sourceUri: string): Promise<ResizedPhoto> {
     try {
+      if (isCutOffJpeg(await this.context.photoPicker.readCopy(sourceUri)))
+        throw new Error('Cut off');
       return await this.context.resizePhoto(sourceUri);
     } catch (error) {
       if (isStorageFull(error)) throw error;
@@ -134,6 +140,12 @@ export class PhotoImporter {
 
   private find(importId: string): ImportProgress | undefined {
     return this.imports.get().find((item) => item.id === importId);
+  }
+
+  private list(items: PhotoImport[], failure: Failure | null): void {
+    if (items.length === 0) return;
+    this.unlist(items);
+    this.imports.set([...this.imports.get(), ...items.map((item) => ({ ...item, failure }))]);
   }
 
   private unlist(items: PhotoImport[]): void {

@@ -41,12 +41,15 @@ export class PhotoPickService {
   }
 
   /** Takes up unfinished imports, and a photo taken while Android had closed the app. */
-  recover(): Promise<void> {
+  async recover(): Promise<void> {
     const { database, photoPicker } = this.context;
-    return this.inOrder(async () => {
+    await this.inOrder(async () => {
       await this.importer.resume();
       const jobId = await database.read(({ flags }) => flags.get('pickingForJob'));
       if (jobId !== null) await this.importer.add(jobId, await photoPicker.interruptedPick());
+    });
+    await this.importer.idle();
+    await this.inOrder(async () => {
       if (this.importer.imports.get().length === 0) await tidyUp(photoPicker.discardAllCopies());
     });
   }

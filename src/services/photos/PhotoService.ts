@@ -1,6 +1,6 @@
 import { tidyUp } from '../../domain/errors';
 import { PHOTOS_PER_JOB } from '../../domain/photoRules';
-import type { Photo } from '../../domain/records';
+import type { JobSlot, Photo } from '../../domain/records';
 import { timestamp, type Context } from '../context';
 import type { ImportProgress, PhotoImporter } from './PhotoImporter';
 
@@ -37,6 +37,15 @@ export class PhotoService {
     const failed = unfinished.filter((item) => item.failure !== null);
     const freeSlots = Math.max(0, PHOTOS_PER_JOB - stored.length - arriving.length);
     return { jobId, stored, arriving, failed, freeSlots };
+  }
+
+  /** Where a photo failed, for a user who had moved on by then. */
+  async jobWithFailedPhoto(): Promise<JobSlot | null> {
+    const id = this.importer.imports.get().find((item) => item.failure)?.jobId;
+    if (id === undefined) return null;
+    return this.context.database.read(
+      async ({ jobs, drafts }) => (await jobs.get(id)) ?? drafts.get(id),
+    );
   }
 
   async remove(photoId: string): Promise<void> {
