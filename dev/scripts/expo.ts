@@ -1,5 +1,7 @@
 import { execFileSync, type StdioOptions } from 'node:child_process';
 
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 /** Runs Expo's command line with no network and no account. Gives its output when piped. */
 export function expo(
   args: string[],
@@ -9,6 +11,6 @@ export function expo(
   return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     stdio,
     encoding: 'utf8',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { ...process.env, ...EXPO_ENVIRONMENT, ...env },
   });
 }

@@ -6,10 +6,10 @@ import sirv from 'sirv';
 
 import { expo } from './expo';
 
-const PREVIEW_FOLDER = '.build/preview';
+export const PREVIEW_FOLDER = '.build/preview';
 
-export function buildPreview(): void {
-  expo(['export', '--platform', 'web', '--output-dir', PREVIEW_FOLDER]);
+export function buildPreview(output: 'inherit' | 'ignore' = 'inherit'): void {
+  expo(['export', '--platform', 'web', '--output-dir', PREVIEW_FOLDER], output);
 }
 
 /** Port 0 takes any free one. With `settings`, the bare address leads to them. */

@@ -1,0 +1,185 @@
+import { TEST_LOGIN } from '../testLogin';
+import type { PreviewUser } from './PreviewUser';
+
+/** Called at each screen and sheet, with its name. */
+type Stop = (name: string) => Promise<void>;
+
+/** A Tuesday morning in Seoul, in a month of six weeks. */
+export const TOUR_TIME = new Date('2027-01-19T00:30:00Z');
+
+export const SCREEN_SIZES = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+  { width: 820, height: 1180 },
+] as const;
+
+const NOT_A_FILE = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('Just text') };
+
+async function emptyLog(user: PreviewUser, stop: Stop): Promise<void> {
+  await user.page.goto('/?camera=blocked');
+  await user.sees('Set up your log');
+  await stop('setup');
+  await user.fill({ Password: 'abcd', 'Confirm password': 'abx', 'Mobile number': '+82 10' });
+  await stop('setup-mistakes');
+  await user.tap('Backup / Restore');
+  await user.pickFiles('Restore', NOT_A_FILE);
+  await user.sees('Not a valid backup');
+  await stop('restore-refused');
+  await user.tap('Done', 'Back');
+  await user.setUp();
+  await stop('calendar-empty');
+  for (const screen of ['Workers', 'Documents', 'Search jobs']) {
+    await user.tap(screen);
+    await stop(`${screen.toLowerCase().replace(' ', '-')}-empty`);
+    await user.tap('Back');
+  }
+  await user.tap('Statistics', 'Query');
+  await stop('statistics-empty');
+  await user.tap('From', 'Next month');
+  await stop('date-picker');
+  await user.tap(/February 3,/);
+  await stop('statistics-reversed');
+  await user.tap('Back', 'Job Info');
+  await stop('day-empty');
+  await user.tap('Add photo', 'Camera');
+  await stop('camera-denied');
+  await user.pickFiles('Album', NOT_A_FILE);
+  await user.fill({ Income: '18만' });
+  await user.tap('Add (Modify)');
+  await user.button('Leave it out').scrollIntoViewIfNeeded();
+  await stop('day-mistakes');
+  await user.saveJob('Roof repair', '300000');
+  await user.tap('Workers on this job');
+  await stop('participants-empty');
+}
+
+async function lock(user: PreviewUser, stop: Stop): Promise<void> {
+  await user.page.goto('/?sample=400');
+  await user.unlock('wrong');
+  await user.sees('Wrong password. 4 tries left');
+  await stop('login');
+  await user.tap('Forgot password?');
+  await stop('forgot-password');
+  await user.tap('Back', 'Change password');
+  await stop('change-password');
+  await user.tap('Back', 'Backup / Restore');
+  await stop('backup');
+  await user.tap('Create backup');
+  await user.fill({ Password: TEST_LOGIN.password });
+  const backup = await user.download('Continue');
+  await stop('backup-ready');
+  await user.tap('Done', 'Restore');
+  await user.fill({ Password: TEST_LOGIN.phone });
+  await stop('restore-proof');
+  await user.pickFiles('Continue', backup);
+  await user.sees('Restore this backup?');
+  await stop('restore');
+  await user.tap('Replace data');
+  await user.sees('Restore complete');
+  await stop('restored');
+  await user.tap('Set a new password');
+  await stop('new-password');
+  await user.tap('Cancel', 'Done');
+  for (const message of [/4 tries/, /3 tries/, /2 tries/, /1 try/, /Too many tries/]) {
+    await user.unlock('wrong');
+    await user.sees(message);
+  }
+  await stop('login-locked');
+}
+
+async function fullLog(user: PreviewUser, stop: Stop): Promise<void> {
+  await user.page.goto('/?sample=400');
+  await user.unlock();
+  await user.tap(/January 18,/);
+  await stop('calendar');
+  await user.tap('Choose month');
+  await stop('choose-month');
+  await user.tap('Choose month', /Profit/);
+  await stop('day-jobs');
+  await user.tap('Photo 2');
+  await stop('photo-viewer');
+  await user.tap('Delete photo');
+  await stop('delete-photo');
+  await user.tap('Cancel', 'Close', 'Move or copy');
+  await stop('job-actions');
+  await user.tap('Copy to dates', /January 20,/, /January 21,/);
+  await stop('copy');
+  await user.tap('Cancel', 'Move or copy', 'Move to date', /January 20,/);
+  await stop('move');
+  await user.tap('Cancel', 'Delete');
+  await stop('delete-job');
+  await user.tap('Cancel', 'Workers on this job');
+  await stop('participants');
+  await user.tap('Worker');
+  await stop('worker-dropdown');
+  await user.button('이하늘').last().click();
+  await stop('participant-again');
+  await user.tap('Back', 'Next day');
+  await user.sees('No jobs on this date');
+  await stop('repeat');
+  await user.fill({ 'Job name': 'Bath' });
+  await stop('suggestions');
+  await user.tap('Discard');
+  await stop('discard');
+  await user.tap('Cancel', 'Back');
+  await stop('calendar-draft');
+  await user.tap('Search jobs');
+  await user.fill({ Search: '방수' });
+  await stop('search');
+  await user.tap('Back', 'Workers');
+  await stop('workers');
+  await user.tap('Min');
+  await stop('worker');
+  await user.tap('Delete');
+  await stop('delete-worker');
+  await user.tap('Cancel');
+  await user.fill({ Contact: '' });
+  await user.tap('Back');
+  await stop('leave-unsaved');
+  await user.tap('Discard', 'Back', 'Statistics', 'Query');
+  await stop('statistics');
+  await user.tap('Back', 'Documents');
+  await stop('documents');
+  await user.tap('자재 거래처');
+  await stop('document');
+  await user.tap('Back');
+  await user.button('New document').waitFor();
+  await user.tap('Back', 'Settings');
+  await stop('settings');
+  await user.tap('Name and mobile number');
+  await stop('owner-details');
+}
+
+/** The longest names and the largest sums. */
+async function extremes(user: PreviewUser, stop: Stop): Promise<void> {
+  const person = '남궁제갈선우독고황보'.repeat(3);
+  await user.page.goto('/');
+  await user.setUp(person);
+  await user.tap('Workers');
+  await user.addWorker(person, '0'.repeat(50));
+  await user.addWorker('W'.repeat(30));
+  await stop('long-workers');
+  await user.tap('Back', 'Job Info');
+  await user.saveJob('W'.repeat(50), '999999999');
+  await user.tap('New job');
+  await user.sees('New job');
+  await user.saveJob('지하주차장에폭시도장'.repeat(5), '999999999', '방수'.repeat(500));
+  await user.byId('job-list').scrollIntoViewIfNeeded();
+  await stop('long-day');
+  await user.tap('Workers on this job');
+  await user.pay(person, '99999999');
+  await user.pay('W'.repeat(30), '99999999');
+  await user.chooseWorker(person);
+  await stop('long-participants');
+  await user.tap('Back', 'Back');
+  await user
+    .button(/Profit/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await stop('long-calendar');
+  await user.tap('Statistics', 'Query');
+  await stop('long-statistics');
+}
+
+/** Between them, these visit every screen and sheet. Each starts in a new browser profile. */
+export const tours = { emptyLog, lock, fullLog, extremes };

@@ -1,0 +1,26 @@
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/{screens,adapters}/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./test/support/setup.ts', './test/support/screenSetup.ts'],
+  moduleNameMapper: { '\\.otf$': '<rootDir>/assets/splash.png' },
+  transformIgnorePatterns: [
+    '/node_modules/(?!.*(react-native|expo|react-navigation|standard-navigation|redux|immer|streamparser))',
+    '/node_modules/(@react-native/babel-preset|react-native-worklets/plugin)/',
+  ],
+});
+
+module.exports = {
+  testTimeout: 180_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/{rules,services,dates,release}/*.test.ts'],
+      setupFilesAfterEnv: ['./test/support/setup.ts'],
+    },
+    phone('android'),
+    phone('ios'),
+  ],
+};

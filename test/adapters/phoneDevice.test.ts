@@ -1,0 +1,182 @@
+import { randomUUID as nodeUuid } from 'node:crypto';
+import { existsSync } from 'node:fs';
+
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import * as ImagePicker from 'expo-image-picker';
+import * as ScreenCapture from 'expo-screen-capture';
+import { shareAsync } from 'expo-sharing';
+import { AppState, Platform } from 'react-native';
+
+import { TEST_LOGIN } from '../../dev/testLogin';
+import { createPhoneDevice } from '../../src/infrastructure/expo/createPhoneDevice';
+import { system } from '../standIns/expoFileSystem';
+import { held } from '../standIns/expoImageManipulator';
+import { drawPhoto } from '../support/drawPhoto';
+import { exerciseFolder, FOLDER_CONTRACT } from '../support/folderContract';
+import { addJob, addWorker, launch, leftoversOn, recordsOn, settled } from '../support/runningApp';
+import { TestPhone } from '../support/TestPhone';
+import { version1Backup } from '../support/version1';
+
+jest.mock('expo-file-system', () => jest.requireActual('../standIns/expoFileSystem'));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('../standIns/expoFileSystem'));
+jest.mock('expo-sqlite', () => jest.requireActual('../standIns/expoSqlite'));
+jest.mock('expo-image-manipulator', () => jest.requireActual('../standIns/expoImageManipulator'));
+jest.mock('expo-crypto', () => ({
+  randomUUID: jest.fn(),
+  getRandomValues: (bytes) => bytes.fill(7),
+}));
+jest.mock('expo-document-picker');
+jest.mock('expo-image-picker');
+jest.mock('expo-screen-capture');
+jest.mock('expo-sharing');
+
+const isAndroid = Platform.OS === 'android';
+let device;
+
+beforeEach(() => {
+  jest.useRealTimers();
+  jest.clearAllMocks();
+  randomUUID.mockImplementation(nodeUuid);
+  system.disk = new TestPhone();
+  device = createPhoneDevice();
+});
+
+const pickerCopy = (bytes) => `file://${system.disk.put('cache/ImagePicker/shot.jpeg', bytes)}`;
+
+test('the phone’s folders and the tests’ own keep one contract', async () => {
+  expect(await exerciseFolder(device.files.kept)).toEqual(FOLDER_CONTRACT);
+  expect(await exerciseFolder(new TestPhone().device().files.kept)).toEqual(FOLDER_CONTRACT);
+});
+
+test('a job with a photo and pay is stored, backed up, and deleted with all that it holds', async () => {
+  const app = await launch(system.disk, device);
+  await app.owner.setUp({ ...TEST_LOGIN, confirmation: TEST_LOGIN.password });
+  const slot = await addJob(app, { name: 'Roof\0 repair' });
+  await app.crew.add(slot.id, await addWorker(app, 'Min'), '1');
+  const asset = {
+    uri: pickerCopy(await drawPhoto().toBuffer()),
+    width: 0,
+    height: 0,
+    exif: { DateTimeOriginal: '2022:08:14 14:12:00' },
+  };
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [asset] });
+  await app.picker.pick(slot, 'album');
+  await app.importer.idle();
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ selectionLimit: 10, quality: 1, exif: true }),
+  );
+  expect(recordsOn(app.phone)).toMatchObject({
+    profile: [{ salt: '07'.repeat(16) }],
+    jobs: [{ name: 'Roof repair' }],
+    photos: [{ width: 60, height: 40, taken_at: new Date(2022, 7, 14, 14, 12).toISOString() }],
+  });
+
+  await app.backup.start('backup');
+  const { file } = await settled(app);
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(`^file://.*/${file.name}$`), {
+    mimeType: 'application/json',
+  });
+
+  await app.jobs.remove(slot.id);
+  expect(recordsOn(app.phone)).toMatchObject({ photos: [], participants: [] });
+  expect(leftoversOn(app.phone)).toEqual([]);
+  await app.close();
+  await device.databaseFile.setAside('1');
+  expect(system.disk.files()).toContain('kept/damaged/1/bandal.db');
+});
+
+test.each([true, false])(
+  'a backup of any name and type restores (size reported: %s)',
+  async (reported) => {
+    system.providerReportsSize = reported;
+    const local = system.disk.put('provider/chat.bin', version1Backup());
+    getDocumentAsync.mockResolvedValue({
+      assets: [
+        {
+          uri: isAndroid ? 'content://chat.bin' : `file://${local}`,
+          size: reported ? version1Backup().length : undefined,
+        },
+      ],
+    });
+    const app = await launch(system.disk, device);
+    await app.backup.start('restore');
+    await settled(app);
+    await app.backup.replaceData();
+
+    expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: false });
+    expect(recordsOn(app.phone).photos).toHaveLength(2);
+    expect(leftoversOn(app.phone)).toEqual([]);
+    // Android's is the user's own file. iOS's is a copy.
+    expect(existsSync(local)).toBe(isAndroid);
+  },
+);
+
+test('Save to folder is Android’s alone: it copies the file, and a cancel is quiet', async () => {
+  const uri = `file://${system.disk.put('cache/backup.json', 'whole')}`;
+  system.disk.put('provider/Documents/other.txt', '');
+  const outcomes = [];
+  for (const folder of [null, 'content://Documents', 'content://Documents']) {
+    system.pickedFolder = folder;
+    outcomes.push(await device.exchange.saveToFolder?.(uri));
+  }
+  expect(outcomes).toEqual(isAndroid ? [false, true, true] : [undefined, undefined, undefined]);
+  expect(existsSync(`${system.disk.root}/provider/Documents/backup.json`)).toBe(isAndroid);
+});
+
+test.each([
+  [[40, 30], { width: 40, height: 30 }],
+  [[3200, 800], { width: 1600, height: 400 }],
+  [[1000, 2000], { width: 800, height: 1600 }],
+])('a photo of %j is stored at %j, and nothing native stays held', async (size, stored) => {
+  expect(await device.resizePhoto(pickerCopy(await drawPhoto(...size).toBuffer()))).toMatchObject(
+    stored,
+  );
+  await expect(
+    device.resizePhoto(`file://${system.disk.put('cache/empty.jpg', '')}`),
+  ).rejects.toBeDefined();
+  expect(held.size).toBe(0);
+});
+
+test.each([
+  [{ granted: true }, 'granted'],
+  [{ status: 'undetermined', canAskAgain: true }, 'unasked'],
+  [{ status: 'denied', canAskAgain: true }, 'denied'],
+  [{ status: 'denied', canAskAgain: false }, 'blocked'],
+])('the camera permission %j is "%s"', async (response, access) => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue(response);
+  expect(await device.photoPicker.askForCamera()).toBe(access);
+});
+
+test('a refused launch, a cancel and a lost pending result are not errors', async () => {
+  const code = isAndroid ? 'ERR_USER_REJECTED_PERMISSIONS' : 'ERR_MISSING_CAMERA_PERMISSION';
+  ImagePicker.launchCameraAsync
+    .mockRejectedValueOnce({ code })
+    .mockResolvedValueOnce({ canceled: true, assets: null });
+  ImagePicker.getPendingResultAsync
+    .mockResolvedValueOnce(null)
+    .mockResolvedValueOnce({ code: 'ERR' });
+  const { takePhoto, interruptedPick } = device.photoPicker;
+  expect([
+    await takePhoto(),
+    await takePhoto(),
+    await interruptedPick(),
+    await interruptedPick(),
+  ]).toEqual(['blocked', [], [], []]);
+});
+
+test('the app switcher is hidden in the platform’s own way, once', async () => {
+  await device.privacy.apply(false);
+  await device.privacy.apply(false);
+  expect(ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+  expect(ScreenCapture.enableAppSwitcherProtectionAsync.mock.calls).toEqual(isAndroid ? [] : [[1]]);
+});
+
+test('a system prompt does not count as leaving', () => {
+  const places = [];
+  device.presence.subscribe((place) => places.push(place));
+  ['inactive', 'background', 'active'].forEach((state) =>
+    AppState.addEventListener.mock.lastCall[1](state),
+  );
+  expect(places).toEqual(['background', 'foreground']);
+});

@@ -1,0 +1,61 @@
+import type { Folder } from '../../src/domain/ports/files';
+
+/** What the services rely on in any `Folder`: the phone's, the browser's and the tests' own. */
+export async function exerciseFolder(folder: Folder) {
+  const fails = (step) =>
+    step.then(
+      () => false,
+      () => true,
+    );
+  const missing = [
+    await folder.locate('a/none'),
+    await folder.size('a/none'),
+    [...(await folder.list('a'))],
+  ];
+  await folder.remove('a/none');
+  const missingReadsFail = [
+    await fails(folder.readBase64('a/none')),
+    await fails(folder.openReader('a/none')),
+  ];
+
+  await folder.writeBase64('a/b/photo', btoa('a longer first version'));
+  await folder.writeBase64('a/b/photo', '/9j/+w==');
+  const overwritten = [await folder.size('a/b/photo'), await folder.readBase64('a/b/photo')];
+
+  const writer = await folder.openWriter('c/text');
+  await writer.write('\uFEFF방');
+  await writer.write('!');
+  await writer.close();
+  await folder.moveIn(await folder.locate('c/text'), 'a/d/text');
+  const listed = [...(await folder.list('a'))].sort();
+  await folder.moveIn(await folder.locate('a/d/text'), 'a/b/photo');
+
+  const reader = await folder.openReader('a/b/photo');
+  const chunks = [
+    [...(await reader.read(4))],
+    [...(await reader.read(4))],
+    [...(await reader.read(4))],
+  ];
+  await reader.close();
+
+  await folder.remove('a/b/photo');
+  const removed = [await folder.locate('a/b/photo')];
+  await folder.remove('a');
+  return {
+    missing,
+    missingReadsFail,
+    overwritten,
+    listed,
+    chunks,
+    removed: [...removed, ...(await folder.list('a'))],
+  };
+}
+
+export const FOLDER_CONTRACT = {
+  missing: [null, 0, []],
+  missingReadsFail: [true, true],
+  overwritten: [4, '/9j/+w=='],
+  listed: ['b', 'd'],
+  chunks: [[0xef, 0xbb, 0xbf, 0xeb], [0xb0, 0xa9, 0x21], []],
+  removed: [null],
+};
