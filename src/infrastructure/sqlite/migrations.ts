@@ -37,7 +37,8 @@ export const MIGRATIONS: readonly string[] = [
     created_at TEXT NOT NULL,
     updated_at TEXT NOT NULL
   ) STRICT;
-  CREATE INDEX jobs_by_date ON jobs (work_date);
+  -- It holds the searched text, so a search reads it in date order without visiting the table.
+  CREATE INDEX jobs_by_date ON jobs (work_date, position, name, details);
   CREATE INDEX jobs_by_name ON jobs (name COLLATE NOCASE);
 
   CREATE TABLE participants (
