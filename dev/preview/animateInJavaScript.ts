@@ -1,6 +1,6 @@
 import { Animated } from 'react-native';
 
-// Paper asks for the native animation driver on every platform, and a browser has none.
+// The app and Paper ask for the native animation driver, and a browser has none.
 const { timing } = Animated;
 Object.assign(Animated, {
   timing: ((value, config) =>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
 import { Icon, type IconName } from './Icon';
@@ -54,25 +54,27 @@ export function Button({
   );
 
   return (
-    <PaperButton
-      mode="contained"
-      compact
-      accessibilityLabel={label}
-      aria-busy={busy}
-      onPress={() => onPress()}
-      disabled={disabled}
-      buttonColor={ground}
-      textColor={ink}
-      theme={{ colors: { surfaceDisabled: ground, onSurfaceDisabled: ink } }}
-      icon={(icon && !tight) || busy ? renderIcon : undefined}
-      maxFontSizeMultiplier={fontScaleLimits.control}
-      style={[styles.button, { flexGrow: grow }, response.style]}
-      contentStyle={styles.content}
-      labelStyle={styles.label}
-      {...response.handlers}
-    >
-      {label}
-    </PaperButton>
+    <Animated.View style={[{ flexGrow: grow }, response.style]}>
+      <PaperButton
+        mode="contained"
+        compact
+        accessibilityLabel={label}
+        aria-busy={busy}
+        onPress={() => onPress()}
+        disabled={disabled}
+        buttonColor={ground}
+        textColor={ink}
+        theme={{ colors: { surfaceDisabled: ground, onSurfaceDisabled: ink } }}
+        icon={(icon && !tight) || busy ? renderIcon : undefined}
+        maxFontSizeMultiplier={fontScaleLimits.control}
+        style={styles.button}
+        contentStyle={styles.content}
+        labelStyle={styles.label}
+        {...response.handlers}
+      >
+        {label}
+      </PaperButton>
+    </Animated.View>
   );
 }
 

@@ -7,12 +7,17 @@ import { fontScaleLimits } from '../theme/typography';
 
 export function MoneyField({ value, onChangeText, ...rest }: FieldProps): ReactElement {
   const caret = useRef<number | null>(null);
+  // A phone first reports the caret of the ungrouped text, and iOS never reports ours.
+  const staleReportDue = useRef(false);
   const [selection, setSelection] = useState<FieldProps['selection']>();
 
   // The caret is placed for one frame and then let go, so that the user can move it again.
   useEffect(() => {
     if (selection === undefined) return;
-    const frame = requestAnimationFrame(() => setSelection(undefined));
+    const frame = requestAnimationFrame(() => {
+      staleReportDue.current = false;
+      setSelection(undefined);
+    });
     return () => cancelAnimationFrame(frame);
   }, [selection]);
 
@@ -20,6 +25,7 @@ export function MoneyField({ value, onChangeText, ...rest }: FieldProps): ReactE
     const before = { text: value, caret: Math.min(caret.current ?? Infinity, value.length) };
     const after = regroupAmount(before, text);
     caret.current = after.caret;
+    staleReportDue.current = after.text !== text;
     if (after.text !== text) setSelection({ start: after.caret, end: after.caret });
     onChangeText(after.text);
   };
@@ -29,7 +35,10 @@ export function MoneyField({ value, onChangeText, ...rest }: FieldProps): ReactE
       value={value}
       onChangeText={regroup}
       selection={selection}
-      onSelectionChange={(event) => (caret.current = event.nativeEvent.selection.end)}
+      onSelectionChange={(event) => {
+        if (!staleReportDue.current) caret.current = event.nativeEvent.selection.end;
+        staleReportDue.current = false;
+      }}
       keyboardType="number-pad"
       autoComplete="off"
       placeholder="0"

@@ -13,6 +13,7 @@ export function NewPasswordFields({ form, onSubmit }: Props): ReactElement {
     <>
       <PasswordField
         label="New password"
+        placeholder="4 to 20 characters"
         {...form.field('password')}
         {...form.next('confirmation')}
       />

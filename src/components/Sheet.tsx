@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
   BackHandler,
@@ -18,6 +18,7 @@ import { layout } from '../theme/layout';
 import { colors, radii, sizes } from '../theme/tokens';
 
 const RISE = 40;
+const DOUBLE_TAP_MS = 300;
 
 interface Props {
   title: string;
@@ -49,6 +50,13 @@ export function Sheet({
   useEffect(() => {
     if (!takesInput) Keyboard.dismiss();
   }, [takesInput]);
+
+  // The second half of a double tap must not answer a question that has not been read.
+  const [shielded, setShielded] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setShielded(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const onBack = useEffectEvent(() => {
     onClose?.();
@@ -99,6 +107,7 @@ export function Sheet({
           {actions && <View style={[layout.wrap, styles.actions]}>{actions}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
+      {shielded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -31,13 +31,13 @@ export function backupFileName(now: number): string {
   return `bandal-backup_${moment(now).format('YYYYMMDD-HHmmss')}.json`;
 }
 
-const ISO_INSTANT = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d)$/;
+const ISO_INSTANT = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?)(Z|[+-]\d\d:?\d\d)$/;
 
 function storedInstant(text: string): string {
-  const day = ISO_INSTANT.exec(text)?.[1];
+  const [, day, time, zone = ''] = ISO_INSTANT.exec(text) ?? [];
   // Date would roll 30 February over into March.
-  const isRealDay = day !== undefined && new Date(day).toJSON()?.startsWith(day);
-  return (isRealDay && new Date(text).toJSON()) || '';
+  if (day === undefined || !new Date(day).toJSON()?.startsWith(day)) return '';
+  return new Date(`${day}T${time}${zone.replace(/(\d\d)(\d\d)/, '$1:$2')}`).toJSON() ?? '';
 }
 
 const instant = storedText(storedInstant).matches(ISO_INSTANT, 'This is not a date and time');
@@ -72,7 +72,7 @@ export const backupRecordRules: { [List in ListName]: Rules<Omit<ListedRecord[Li
     ...dated,
     income: storedWon(LIMITS.income),
     workDate: storedText().test({
-      message: `This is not a date from ${FIRST_YEAR} to ${LAST_YEAR}`,
+      message: `This is not a YYYY-MM-DD date from ${FIRST_YEAR} to ${LAST_YEAR}`,
       test: isWorkDate,
     }),
   }),

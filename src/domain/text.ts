@@ -1,6 +1,8 @@
 // iOS cuts stored text at a NUL, and UTF-8 decoders drop U+FEFF, so neither would survive.
 const UNSTORABLE = /[\0\uFEFF]/g;
 const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+// Web pages paste these, and a search typed with plain spaces would miss them.
+const NO_BREAK_SPACES = /[\u00A0\u202F]/g;
 const LINE_BREAKS = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 
 /** The stored form of text that may have several lines. Never apply it to a field being typed in. */
@@ -9,6 +11,7 @@ export function cleanText(text: string): string {
     .replace(UNSTORABLE, '')
     .replace(SURROGATES, (units) => (units.length === 2 ? units : '\uFFFD'))
     .replace(LINE_BREAKS, '\n')
+    .replace(NO_BREAK_SPACES, ' ')
     .normalize('NFC');
 }
 

@@ -16,6 +16,8 @@ interface Loaded {
 export interface JobPages extends QueryStatus {
   /** Undefined until the first page is in. */
   loaded: Loaded | undefined;
+  /** The last first page, even of an earlier `readPage`. */
+  latest: Loaded | undefined;
   loadMore: () => void;
 }
 
@@ -30,6 +32,7 @@ export function useJobPages(readPage: ReadPage): JobPages {
   const depths = useRef(new WeakMap<ReadPage, number>());
   const {
     data: base,
+    latest,
     failed,
     reload,
   } = useLiveQuery(
@@ -43,5 +46,5 @@ export function useJobPages(readPage: ReadPage): JobPages {
     depths.current.set(readPage, loaded.jobs.length + PAGE);
     load(readPage, loaded.jobs, PAGE).then((more) => setLonger({ base, loaded: more }), reload);
   };
-  return { loaded, loadMore, failed, reload };
+  return { loaded, latest, loadMore, failed, reload };
 }

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { Animated, Easing, Platform } from 'react-native';
+import { Animated, Easing } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 type MoveTo = (toValue: number, duration: number) => void;
@@ -15,7 +15,7 @@ export function useMotion(initial: number): [Animated.Value, MoveTo] {
         toValue,
         duration,
         easing: Easing.out(Easing.cubic),
-        useNativeDriver: Platform.OS !== 'web',
+        useNativeDriver: true,
       }).start();
     },
     [value, reduced],

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { drawPhoto } from '../support/drawPhoto';
@@ -109,6 +109,21 @@ test('Hangul is left as the keyboard sends it, at the limit and past it', async 
   }
   sees('51/50', 'Use at most 50 characters');
   expect(field('Job name')).not.toHaveProp('maxLength');
+});
+
+test('the money caret stays at the end when the phone reports it for the ungrouped text', async () => {
+  await openUnlocked(await ownedPhone());
+  await tap('Job Info');
+  for (const key of '500000') {
+    await settle(20);
+    const typed = field('Income').props.value + key;
+    fireEvent.changeText(field('Income'), typed);
+    fireEvent(field('Income'), 'selectionChange', {
+      nativeEvent: { selection: { end: typed.length } },
+    });
+  }
+  expect(field('Income').props).toMatchObject({ value: '500,000', selection: { end: 7 } });
+  await settle(20);
 });
 
 test('a keystroke redraws neither the job list nor the photo strip', async () => {

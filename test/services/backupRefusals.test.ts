@@ -90,7 +90,7 @@ test.each([
   ['should hold 3 jobs but holds 2', (backup) => backup.counts.jobs++],
   ['not a record', (_, data) => (data.jobs[0] = null)],
   ['must be a number', (_, data) => (data.jobs[0].income = '500000')],
-  ['not a date from', (_, data) => (data.jobs[0].workDate = '2027-02-30')],
+  ['not a YYYY-MM-DD date', (_, data) => (data.jobs[0].workDate = '2027-02-30')],
   ['not a date and time', (_, data) => (data.jobs[0].createdAt = '2027-02-30T00:00:00.000Z')],
   ['not a UUID', (backup, data) => (backup.photos[0].id = data.photos[0].id = '../../bandal')],
   [

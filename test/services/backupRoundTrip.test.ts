@@ -130,6 +130,8 @@ const RESAVES = {
     json
       .replace(/\//g, '\\/')
       .replace(/[^ -~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`),
+  'with no-break spaces and looser times': (json) =>
+    json.replace(/ /g, '\u00A0').replace(/T([\d:.]+)Z/g, ' $1+0000'),
   'with ids in capitals and times in short': (json) =>
     json.replace(/"[0-9a-f-]{36}"/g, (id) => id.toUpperCase()).replace(/\.000Z/g, '+00:00'),
 };

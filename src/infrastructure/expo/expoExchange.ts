@@ -26,18 +26,19 @@ async function saveToFolder(uri: string): Promise<boolean> {
     throw error;
   }
   const { name, size } = new File(uri);
+  const before = folder.list();
+  if (before.some((entry) => entry.name === name && entry.size === size)) return true;
+  // Some providers list ids in place of names, so the copy is known by being new.
   const findCopy = (): File | Directory | undefined =>
-    folder.list().find((entry) => entry.name === name);
-  if (findCopy()?.size === size) return true;
+    folder.list().find((entry) => !before.some((old) => old.uri === entry.uri));
   try {
     await new File(uri).copy(folder);
-    // Some providers show ids in place of names, so the copy is known by its size.
-    const arrived = folder.list().some((entry) => entry instanceof File && entry.size === size);
-    if (!arrived) throw new Error('The copy is incomplete');
+    if (findCopy()?.size !== size) throw new Error('The copy is incomplete');
     return true;
   } catch (error) {
     // Half a backup must not pass for a whole one.
-    findCopy()?.delete();
+    const partial = findCopy();
+    if (partial?.name === name) partial.delete();
     throw error;
   }
 }

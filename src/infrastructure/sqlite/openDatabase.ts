@@ -26,7 +26,7 @@ interface OpenOptions {
 
 // Deleted rows are overwritten, so a wipe leaves nothing. Android gives SQLite no temporary folder.
 const CONNECTION_SETTINGS = `
-  PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA busy_timeout = 5000;
   PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;`;
 
 async function migrate(driver: SqlDriver, hasPhotoFiles: boolean): Promise<void> {

@@ -1,5 +1,5 @@
 import { useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { AppText } from '../../components/AppText';
@@ -57,7 +57,10 @@ export function WorkerDropdown({
         value={options.find(({ id }) => id === chosenId)?.label ?? fallback}
         icon="down"
         error={error}
-        onPress={() => list.current?.open()}
+        onPress={() => {
+          Keyboard.dismiss();
+          list.current?.open();
+        }}
       />
       <Dropdown
         ref={list}

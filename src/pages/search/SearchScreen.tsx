@@ -23,7 +23,9 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
   const [typed, setTyped] = useKept('typed', '');
   const term = cleanLine(typed);
   const pages = useJobPages(useCallback((page) => ledger.search(term, page), [ledger, term]));
-  const found = pages.loaded?.jobs.length ?? 0;
+  // The last results stay until the next arrive, so the list does not blink at each letter.
+  const shown = pages.loaded ?? (pages.latest?.jobs.length ? pages.latest : undefined);
+  const found = shown?.jobs.length ?? 0;
 
   return (
     <Screen
@@ -58,12 +60,12 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
       }
     >
       <RowList
-        rows={pages.loaded?.jobs}
+        rows={shown?.jobs}
         onEndReached={pages.loadMore}
         header={
           found > 0 ? (
             <AppText variant="label">
-              {pages.loaded?.hasMore ? `More than ${found} jobs` : countOf(found, 'job')}
+              {shown?.hasMore ? `More than ${found} jobs` : countOf(found, 'job')}
             </AppText>
           ) : (
             <ReadFailure of={[pages]} />

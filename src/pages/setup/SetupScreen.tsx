@@ -22,6 +22,7 @@ export function SetupScreen({ navigation }: ScreenProps<'Entry'>): ReactElement 
         <NameField {...form.field('name')} {...form.next('password')} />
         <PasswordField
           label="Password"
+          placeholder="4 to 20 characters"
           {...form.field('password')}
           {...form.next('confirmation')}
         />

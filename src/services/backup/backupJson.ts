@@ -54,7 +54,9 @@ export function parseBackupJson(onPart: (name: PartName, value: unknown) => void
         parser.write(chunk);
       } catch (error) {
         if (error instanceof Refusal) throw error;
-        throw new InvalidBackup('The file is not UTF-8 JSON, or it is damaged.');
+        throw new InvalidBackup(
+          `The file is not UTF-8 JSON, or is damaged near byte ${lastTokenAt}.`,
+        );
       }
       bytesRead += chunk.length;
       checkTokenEndingAt(bytesRead - chunk.length);
