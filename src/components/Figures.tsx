@@ -14,9 +14,9 @@ export interface Figure {
 }
 
 const AROUND_FIGURES = 2 * (sizes.gutter + 16);
-const DIGIT_WIDTH_EM = 0.59;
+const DIGIT_WIDTH_EM = 0.62;
 const CAPITAL_WIDTH = 8.2;
-const COLUMN_GAP = 6;
+const COLUMN_GAP = 8;
 
 export const profitColor = (profit: number): ColorName => (profit < 0 ? 'loss' : 'profit');
 
@@ -35,7 +35,7 @@ export function moneyFigures(totals: Totals | undefined, labourLabel = 'Labour')
 /** The most columns, then the largest type, in which the longest figure stays on one line. */
 function fit(figures: Figure[], room: number): { columns: number; fontSize: number } {
   for (const columns of [3, 2]) {
-    const fontSize = [16, 15, 14].find((size) =>
+    const fontSize = [16, 15, 14, 13].find((size) =>
       figures.every(
         ({ label, value }) =>
           Math.max(label.length * CAPITAL_WIDTH, value.length * size * DIGIT_WIDTH_EM) +

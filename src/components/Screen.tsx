@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,6 +25,8 @@ interface Props {
   sheet?: ReactNode;
   /** False when the content is a list or an editor that scrolls by itself. */
   scrolls?: boolean;
+  /** What the top of the content is about. A new subject scrolls there. */
+  subject?: string | null;
   dark?: boolean;
   children?: ReactNode;
 }
@@ -35,12 +38,17 @@ export function Screen({
   summary,
   sheet,
   scrolls = true,
+  subject,
   dark,
   children,
 }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   // With no footer, the way to save is the button under the last field.
   const [actionsHeight, setActionsHeight] = useState(sizes.button + sizes.touch);
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  useEffect(() => {
+    if (subject) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [subject]);
   const actions = footer ? (
     <View
       style={[layout.column, styles.footer]}
@@ -64,6 +72,7 @@ export function Screen({
         {scrolls ? (
           <>
             <KeyboardAwareScrollView
+              ref={scroller}
               bottomOffset={actionsHeight + BELOW_FOCUSED_FIELD}
               keyboardShouldPersistTaps="handled"
               style={layout.fill}

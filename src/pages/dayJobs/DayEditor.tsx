@@ -71,6 +71,7 @@ export function DayEditor({ day, requestedDate, switching, show }: Props): React
 
   return (
     <Screen
+      subject={day.slot.workDate}
       sheet={guard.sheet ?? ownSheet}
       header={
         <ScreenHeader

@@ -42,6 +42,7 @@ export function CrewEditor({ job, workers, onOpenWorkers }: Props): ReactElement
   return (
     <Screen
       header={<ScreenHeader title="Job Participants" caption={job.name} />}
+      subject={form.participantId}
       sheet={guard.sheet ?? removal}
       summary={
         <Card>

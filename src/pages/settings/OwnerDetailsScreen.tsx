@@ -36,13 +36,17 @@ function OwnerForm({ saved }: { saved: OwnerDetails }): ReactElement {
   return (
     <ProofFormScreen
       title={TITLE}
-      note="You will need this number if you forget the password."
+      note="Your password confirms the change."
       action={form}
       onSave={save}
       sheet={guard.sheet}
     >
       <NameField {...form.field('name')} {...form.next('phone')} />
-      <PhoneField {...form.field('phone')} {...form.next('current')} />
+      <PhoneField
+        hint="You will need this number if you forget the password."
+        {...form.field('phone')}
+        {...form.next('current')}
+      />
       <PasswordField
         label="Password"
         returnKeyType="done"

@@ -54,9 +54,9 @@ export function parseBackupJson(onPart: (name: PartName, value: unknown) => void
         parser.write(chunk);
       } catch (error) {
         if (error instanceof Refusal) throw error;
-        throw new InvalidBackup(
-          `The file is not UTF-8 JSON, or is damaged near byte ${lastTokenAt}.`,
-        );
+        if (lastTokenAt === 0)
+          throw new InvalidBackup('It is another kind of file, not UTF-8 JSON.');
+        throw new InvalidBackup(`The file is damaged near byte ${lastTokenAt}.`);
       }
       bytesRead += chunk.length;
       checkTokenEndingAt(bytesRead - chunk.length);
