@@ -8,7 +8,11 @@ import { Tappable } from './Tappable';
 import { profitOf, totalsOf } from '../domain/figures';
 import { formatWon } from '../domain/money';
 import type { JobWithCrew } from '../domain/records';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { surfaces } from '../theme/surfaces';
+
+// Below this width the profit gets a line of its own, so that no amount breaks in two.
+const SIDE_BY_SIDE_WIDTH = 340;
 
 interface Props {
   job: JobWithCrew;
@@ -35,6 +39,13 @@ export function JobRow({
   const totals = totalsOf([job]);
   const profit = profitOf(totals);
   const money = `Income\u00A0${formatWon(totals.income)} · Labour\u00A0${formatWon(totals.labour)}`;
+  const stacked = useIsNarrow(SIDE_BY_SIDE_WIDTH);
+  const profitLabel = <AppText variant="caption">Profit</AppText>;
+  const profitAmount = (
+    <AppText variant="strong" color={profitColor(profit)} figures>
+      {formatWon(profit)}
+    </AppText>
+  );
 
   return (
     <View style={[surfaces.row, styles.row, selected && surfaces.selected]}>
@@ -46,19 +57,28 @@ export function JobRow({
       >
         {overline !== undefined && <AppText variant="caption">{overline}</AppText>}
         <View style={styles.line}>
-          <AppText variant="strong" style={styles.name}>
+          <AppText variant="strong" style={styles.leading}>
             {title ?? job.name}
           </AppText>
-          <AppText variant="strong" color={profitColor(profit)} figures>
-            {formatWon(profit)}
-          </AppText>
+          {!stacked && profitAmount}
         </View>
         <View style={styles.line}>
-          <AppText variant="caption" numberOfLines={caption ? 2 : undefined} style={styles.name}>
+          <AppText
+            variant="caption"
+            numberOfLines={caption ? 2 : undefined}
+            inControl={!caption}
+            style={styles.leading}
+          >
             {caption ?? money}
           </AppText>
-          <AppText variant="caption">Profit</AppText>
+          {!stacked && profitLabel}
         </View>
+        {stacked && (
+          <View style={styles.line}>
+            {profitLabel}
+            {profitAmount}
+          </View>
+        )}
       </Tappable>
       {onMore && (
         <IconButton
@@ -77,6 +97,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   body: { flex: 1, paddingHorizontal: 14, paddingVertical: 10 },
   beforeMore: { paddingRight: 0 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  name: { flexGrow: 1, flexBasis: 130, minWidth: 0 },
+  leading: { flex: 1, minWidth: 0 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
 });

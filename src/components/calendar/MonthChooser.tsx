@@ -62,7 +62,9 @@ export function MonthChooser({
         <AppText variant="section" style={layout.fill} inControl>
           {showsYears ? `${decade}s` : year}
         </AppText>
-        {!showsYears && <Chip label="Choose year" onPress={() => setShowsYears(true)} />}
+        {!showsYears && (
+          <Chip label="Choose year" text="Year" onPress={() => setShowsYears(true)} />
+        )}
         <StepButtons
           unit={showsYears ? 'years' : 'year'}
           ground="clear"

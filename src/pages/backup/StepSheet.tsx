@@ -61,8 +61,8 @@ export function StepSheet({
             </>
           }
         >
-          <CountsCard counts={step.offer.counts} />
           <Notice says={{ message: replacementWarning(step.offer.jobsChangedSince) }} />
+          <CountsCard counts={step.offer.counts} />
         </Sheet>
       );
     case 'failed':

@@ -5,19 +5,18 @@ import { useUnlock } from './useUnlock';
 import { AttemptNotice } from '../../components/AttemptNotice';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { EntryScreen } from '../../components/EntryScreen';
 import { PasswordField } from '../../components/PasswordField';
-import { Screen } from '../../components/Screen';
 import { TextLink } from '../../components/TextLink';
 import { Welcome } from '../../components/Welcome';
 import { useLockout } from '../../hooks/useLockout';
 import type { ScreenProps } from '../../routes/routeParams';
-import { layout } from '../../theme/layout';
 
 export function LoginScreen({ navigation }: ScreenProps<'Entry'>): ReactElement {
   const form = useUnlock();
   const wait = useLockout();
   return (
-    <Screen>
+    <EntryScreen>
       <Welcome title="Welcome back" caption="Enter your password to open the log." airy />
       <Card>
         <PasswordField
@@ -44,14 +43,7 @@ export function LoginScreen({ navigation }: ScreenProps<'Entry'>): ReactElement 
         <TextLink label="Change password" onPress={() => navigation.navigate('ChangePassword')} />
         <TextLink label="Forgot password?" onPress={() => navigation.navigate('ForgotPassword')} />
       </View>
-      <View style={layout.spacer} />
-      <Button
-        label="Backup / Restore"
-        icon="backup"
-        tone="onPage"
-        onPress={() => navigation.navigate('Backup')}
-      />
-    </Screen>
+    </EntryScreen>
   );
 }
 

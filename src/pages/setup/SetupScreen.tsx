@@ -1,22 +1,19 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useSetupForm } from './useSetupForm';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { EntryScreen } from '../../components/EntryScreen';
 import { NameField } from '../../components/NameField';
 import { Notice } from '../../components/Notice';
 import { PasswordField } from '../../components/PasswordField';
 import { PhoneField } from '../../components/PhoneField';
-import { Screen } from '../../components/Screen';
 import { Welcome } from '../../components/Welcome';
-import type { ScreenProps } from '../../routes/routeParams';
-import { layout } from '../../theme/layout';
 
-export function SetupScreen({ navigation }: ScreenProps<'Entry'>): ReactElement {
+export function SetupScreen(): ReactElement {
   const form = useSetupForm();
   return (
-    <Screen>
+    <EntryScreen>
       <Welcome title="Set up your log" caption="Everything stays on this phone." />
       <Card>
         <NameField {...form.field('name')} {...form.next('password')} />
@@ -46,13 +43,6 @@ export function SetupScreen({ navigation }: ScreenProps<'Entry'>): ReactElement 
         busy={form.busy}
         onPress={form.save}
       />
-      <View style={layout.spacer} />
-      <Button
-        label="Backup / Restore"
-        icon="backup"
-        tone="onPage"
-        onPress={() => navigation.navigate('Backup')}
-      />
-    </Screen>
+    </EntryScreen>
   );
 }

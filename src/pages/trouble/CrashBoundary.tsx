@@ -1,8 +1,6 @@
 import { Component, type ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { Welcome } from '../../components/Welcome';
+import { TroubleScreen } from './TroubleScreen';
 
 interface State {
   crashed: boolean;
@@ -19,21 +17,11 @@ export class CrashBoundary extends Component<{ children: ReactNode }, State> {
   override render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
     return (
-      <Screen
-        footer={
-          <Button
-            label="Try again"
-            icon="repeat"
-            onPress={() => this.setState({ crashed: false })}
-          />
-        }
-      >
-        <Welcome
-          title="Something went wrong"
-          caption="Your saved records and drafts are safe."
-          airy
-        />
-      </Screen>
+      <TroubleScreen
+        title="Something went wrong"
+        caption="Your saved records and drafts are safe."
+        onRetry={() => this.setState({ crashed: false })}
+      />
     );
   }
 }

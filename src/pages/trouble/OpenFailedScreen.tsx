@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { TroubleScreen } from './TroubleScreen';
 import { Button } from '../../components/Button';
 import { InfoCard } from '../../components/InfoCard';
-import { Screen } from '../../components/Screen';
-import { Welcome } from '../../components/Welcome';
 import { useAction } from '../../hooks/useAction';
 import type { Launcher, OpenProblem } from '../../services/launch';
 
@@ -23,17 +22,12 @@ export function OpenFailedScreen({
 }): ReactElement {
   const { run, busy } = useAction();
   return (
-    <Screen
-      footer={
-        <Button
-          label="Try again"
-          icon="repeat"
-          busy={busy}
-          onPress={() => run(() => launcher.open())}
-        />
-      }
+    <TroubleScreen
+      title="The log could not be opened"
+      caption={ADVICE[problem]}
+      busy={busy}
+      onRetry={() => run(() => launcher.open())}
     >
-      <Welcome title="The log could not be opened" caption={ADVICE[problem]} airy />
       {problem === 'damaged' && (
         <InfoCard
           icon="backup"
@@ -43,6 +37,6 @@ export function OpenFailedScreen({
           <Button label="Restore" tone="onCard" onPress={() => run(() => launcher.startOver())} />
         </InfoCard>
       )}
-    </Screen>
+    </TroubleScreen>
   );
 }
