@@ -24,7 +24,7 @@ function findChromium(): string | undefined {
 function installChromium(): void {
   const canUseApt = process.getuid?.() === 0 && onPath('apt-get').some(existsSync);
   const command = canUseApt
-    ? 'apt-get update && apt-get install -y chromium'
+    ? 'apt-get update && apt-get install -y --no-install-recommends chromium'
     : 'npx playwright install chromium';
   execSync(command, {
     stdio: 'inherit',

@@ -37,5 +37,5 @@ test('a crash while drawing gives an error screen with a way back', async () => 
   console.error.mockReset();
   phone.wall = wall;
   await tap('Try again');
-  sees('January 2027');
+  sees('Select a date, then Job Info to log work');
 });
