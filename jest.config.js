@@ -8,7 +8,7 @@ const phone = (platform) => ({
   moduleNameMapper: { '\\.otf$': '<rootDir>/assets/splash.png' },
   transformIgnorePatterns: [
     '/node_modules/(?!.*(react-native|expo|react-navigation|standard-navigation|redux|immer|streamparser))',
-    '/node_modules/(@react-native/babel-preset|react-native-worklets/plugin)/',
+    '/node_modules/(babel-preset-expo|@react-native/babel-preset|react-native-worklets/plugin)/',
   ],
 });
 
