@@ -3,6 +3,8 @@ import fs from 'node:fs';
 import fc from 'fast-check';
 
 import { cleanLine, cleanText } from '../../src/domain/text';
+import { drawPhoto } from '../support/drawPhoto';
+import { holdAt } from '../support/holdAt';
 import {
   addJob,
   addWorker,
@@ -168,4 +170,23 @@ test('photos whose files are gone or blank are left out and counted, and the res
   const fresh = await launch(new TestPhone());
   await restore(fresh, app.phone.read(file.uri));
   expect(recordsOn(fresh.phone).photos).toHaveLength(2);
+});
+
+test('a photo that lands while the images are written leaves the backup as it began', async () => {
+  const app = await unlocked(await ownedPhone({ jobs: 50, photos: 150 }));
+  const slot = await addJob(app);
+  const before = recordsOn(app.phone);
+
+  const hold = holdAt(app.phone, 'readBase64');
+  const backup = backUp(app);
+  await hold.reached;
+  app.phone.willPick(await drawPhoto().toBuffer());
+  await app.picker.pick(slot, 'album').then(() => app.importer.idle());
+  expect(recordsOn(app.phone).photos).toHaveLength(151);
+  hold.release();
+
+  const fresh = await launch(new TestPhone());
+  await restore(fresh, await backup);
+  expect(recordsOn(fresh.phone)).toEqual(before);
+  expect(leftoversOn(app.phone)).toEqual([]);
 });

@@ -14,11 +14,13 @@ export async function exerciseFolder(folder: Folder) {
   ];
   await folder.remove('a/none');
   const missingReadsFail = [
+    await fails(folder.readText('a/none')),
     await fails(folder.readBase64('a/none')),
     await fails(folder.openReader('a/none')),
   ];
 
   await folder.writeBase64('a/b/photo', btoa('a longer first version'));
+  const text = await folder.readText('a/b/photo');
   await folder.writeBase64('a/b/photo', '/9j/+w==');
   const overwritten = [await folder.size('a/b/photo'), await folder.readBase64('a/b/photo')];
 
@@ -44,6 +46,7 @@ export async function exerciseFolder(folder: Folder) {
   return {
     missing,
     missingReadsFail,
+    text,
     overwritten,
     listed,
     chunks,
@@ -53,7 +56,8 @@ export async function exerciseFolder(folder: Folder) {
 
 export const FOLDER_CONTRACT = {
   missing: [null, 0, []],
-  missingReadsFail: [true, true],
+  missingReadsFail: [true, true, true],
+  text: 'a longer first version',
   overwritten: [4, '/9j/+w=='],
   listed: ['b', 'd'],
   chunks: [[0xef, 0xbb, 0xbf, 0xeb], [0xb0, 0xa9, 0x21], []],

@@ -13,7 +13,7 @@ const savedRows = (list: ListName): string =>
   `FROM ${list} WHERE ${list === 'photos' ? '+draft_id IS NULL' : 'true'}`;
 
 // One document can be as long as a hundred jobs.
-const pageSize = (list: ListName): number => (list === 'documents' ? 10 : 500);
+const pageSize = (list: ListName): number => (list === 'documents' ? 10 : 100);
 
 export function archiveRepository(driver: SqlDriver): ArchiveRepository {
   return {

@@ -5,13 +5,15 @@ import {
   LIST_NAMES,
   type Counts,
 } from '../../domain/backupFormat';
+import { tidyUp } from '../../domain/errors';
 import { JPEG_SIGNATURE, startsAsJpeg } from '../../domain/jpeg';
 import type { Folder, TextWriter } from '../../domain/ports/files';
 import type { Repositories } from '../../domain/ports/repositories';
-import type { Instant, Photo } from '../../domain/records';
+import type { Instant } from '../../domain/records';
 import { timestamp, type Context } from '../context';
 import { requireSpace } from '../requireSpace';
 import { writeExport } from '../writeExport';
+import { ImageList, type ListedImage } from './ImageList';
 import { SPACE_MARGIN, type Progress } from './progress';
 
 interface Contents {
@@ -26,8 +28,6 @@ export interface BackupFile extends Contents {
   uri: string;
 }
 
-type Image = Pick<Photo, 'id' | 'file'>;
-
 const SHARE_FOR_RECORDS = 0.1;
 
 /** Zero for a file that is missing, or that a power cut left blank. A restore would refuse that. */
@@ -39,24 +39,26 @@ async function jpegSize(folder: Folder, file: string): Promise<number> {
   return startsAsJpeg(start) ? size : 0;
 }
 
-/** Writes everything before the images, and gives the images to write. */
+/** Writes everything before the images, and lists the images to write. */
 async function writeRecords(
   context: Context,
   { archive, profile }: Repositories,
   writer: TextWriter,
+  images: ImageList,
   progress: Progress,
-): Promise<Contents & { images: Image[] }> {
-  const images: Image[] = [];
+): Promise<Contents> {
   const missing = new Set<string>();
   let imageBytes = 0;
   await archive.eachPage('photos', async (photos) => {
+    const whole: ListedImage[] = [];
     for (const { id, file } of photos) {
       const size = await jpegSize(context.files.kept, file);
       if (size === 0) missing.add(id);
-      else images.push({ id, file });
+      else whole.push({ id, file });
       imageBytes += size;
       await progress(0);
     }
+    await images.addPage(whole);
   });
   const fileBytes = (imageBytes * 4) / 3 + (await archive.storedBytes());
   await requireSpace(context.files, fileBytes + SPACE_MARGIN);
@@ -84,27 +86,37 @@ async function writeRecords(
     await writer.write(']');
   }
   await writer.write('}');
-  return { createdAt, counts, missingPhotos: missing.size, images };
+  return { createdAt, counts, missingPhotos: missing.size };
+}
+
+async function writeImages(
+  { files }: Context,
+  writer: TextWriter,
+  images: ImageList,
+  progress: Progress,
+): Promise<void> {
+  await writer.write(',"photos":[');
+  await images.each(async ({ id, file }, index) => {
+    await writer.write(`${index === 0 ? '' : ','}{"id":"${id}","base64":"`);
+    await writer.write(await files.kept.readBase64(file));
+    await writer.write('"}');
+    await progress(SHARE_FOR_RECORDS + ((1 - SHARE_FOR_RECORDS) * index) / images.length);
+  });
+  await writer.write(']}');
+  await progress(1);
 }
 
 /** Streams the whole log into one JSON file, holding one page of records or one photo at a time. */
 export async function writeBackup(context: Context, progress: Progress): Promise<BackupFile> {
   const name = backupFileName(context.clock.now());
+  const images = new ImageList(context);
   const { uri, result } = await writeExport(context, name, async (writer) => {
     // Only the records hold the database, so that Unlock does not wait for the photos.
-    const { images, ...contents } = await context.database.read((repositories) =>
-      writeRecords(context, repositories, writer, progress),
+    const contents = await context.database.read((repositories) =>
+      writeRecords(context, repositories, writer, images, progress),
     );
-    await writer.write(',"photos":[');
-    for (const [index, { id, file }] of images.entries()) {
-      await writer.write(`${index === 0 ? '' : ','}{"id":"${id}","base64":"`);
-      await writer.write(await context.files.kept.readBase64(file));
-      await writer.write('"}');
-      await progress(SHARE_FOR_RECORDS + ((1 - SHARE_FOR_RECORDS) * index) / images.length);
-    }
-    await writer.write(']}');
-    await progress(1);
+    await writeImages(context, writer, images, progress);
     return contents;
-  });
+  }).finally(() => tidyUp(images.discard()));
   return { name, uri, ...result };
 }
