@@ -1,5 +1,5 @@
 import { randomUUID as nodeUuid } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { cpSync, existsSync, rmSync } from 'node:fs';
 
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
@@ -84,6 +84,56 @@ test('a job with a photo and pay is stored, backed up, and deleted with all that
   await app.close();
   await device.databaseFile.setAside('1');
   expect(system.disk.files()).toContain('kept/damaged/1/bandal.db');
+});
+
+async function shootOnFullPhone() {
+  const files = { ...device.files, freeBytes: async () => 0 };
+  const app = await launch(system.disk, { ...device, files });
+  await app.owner.setUp({ ...TEST_LOGIN, confirmation: TEST_LOGIN.password });
+  const slot = await addJob(app, { name: 'Roof repair' });
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockResolvedValueOnce({
+    assets: [{ uri: pickerCopy(await drawPhoto().toBuffer()) }],
+  });
+  await app.picker.pick(slot, 'camera');
+  await app.importer.idle();
+  expect(app.importer.imports.get()[0].failure.message).toBe('Not enough storage');
+  return { app, slot };
+}
+
+const shotsOnDisk = () => system.disk.files().filter((file) => file.endsWith('shot.jpeg'));
+
+test('a shot that waits for space outlives a cleared cache and the folder move of an update', async () => {
+  const { app, slot } = await shootOnFullPhone();
+  await app.close();
+  const oldRoot = system.disk.root;
+  system.disk = new TestPhone();
+  cpSync(`${oldRoot}/kept`, `${system.disk.root}/kept`, { recursive: true });
+  rmSync(oldRoot, { recursive: true });
+
+  const updated = await launch(system.disk, createPhoneDevice());
+  await updated.picker.recover();
+  expect(recordsOn(updated.phone).photos).toMatchObject([{ job_id: slot.id, width: 60 }]);
+  expect(shotsOnDisk()).toEqual([]);
+});
+
+test('Erase everything removes a shot that an earlier run left waiting', async () => {
+  const { app } = await shootOnFullPhone();
+  await app.close();
+  const relaunched = await launch(system.disk, device);
+  expect(shotsOnDisk()).toHaveLength(1);
+  await relaunched.wipe.eraseEverything({ phone: TEST_LOGIN.phone });
+  expect(shotsOnDisk()).toEqual([]);
+});
+
+test('the album’s original stays where it is, and a missing copy does not fail the pick', async () => {
+  const original = system.disk.put('provider/shot.jpeg', 'original');
+  const uris = ['content://shot.jpeg', `file://${system.disk.root}/cache/missing.jpeg`];
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: uris.map((uri) => ({ uri })) });
+  const picked = await device.photoPicker.chooseFromAlbum(2);
+  for (const { uri } of picked) await device.photoPicker.discardCopy(uri);
+  expect(picked.map(({ uri }) => uri)).toEqual(uris);
+  expect(existsSync(original)).toBe(true);
 });
 
 test.each([true, false])(

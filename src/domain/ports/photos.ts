@@ -4,7 +4,7 @@ import type { PixelSize } from '../photoRules';
 export type CameraAccess = 'granted' | 'unasked' | 'denied' | 'blocked';
 
 export interface PickedPhoto {
-  /** The picker's own copy, never the album's original. */
+  /** Where the picker and the resizer find the photo, in a later run too. */
   uri: string;
   exifTime: string | null;
 }

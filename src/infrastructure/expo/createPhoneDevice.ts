@@ -3,6 +3,7 @@ import { expoDatabaseFile, expoFiles } from './expoFiles';
 import { expoPhotoPicker } from './expoPhotoPicker';
 import { expoPrivacy } from './expoPrivacy';
 import { resizeWithExpo } from './expoResizer';
+import { locateCopy } from './pickedCopies';
 import { systemParts } from './systemParts';
 import type { Device } from '../../domain/ports/device';
 
@@ -13,8 +14,8 @@ export function createPhoneDevice(): Device {
     files,
     databaseFile: expoDatabaseFile,
     exchange: expoExchange(),
-    photoPicker: expoPhotoPicker(files.cache),
-    resizePhoto: resizeWithExpo,
+    photoPicker: expoPhotoPicker(files),
+    resizePhoto: (uri) => resizeWithExpo(locateCopy(uri)),
     privacy: expoPrivacy(),
   };
 }

@@ -14,8 +14,10 @@ import {
 import { Linking } from 'react-native';
 
 import { hasCode } from './errorCodes';
-import type { Folder } from '../../domain/ports/files';
+import { isOwnCopy, keepCopy, locateCopy } from './pickedCopies';
+import type { Files } from '../../domain/ports/files';
 import type { CameraAccess, PhotoPicker, PickedPhoto } from '../../domain/ports/photos';
+import { PICKED_FOLDER } from '../../domain/storageLayout';
 
 // Full quality, since the resizer does the one lossy encoding.
 const OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1, exif: true };
@@ -26,14 +28,15 @@ function accessOf({ granted, status, canAskAgain }: CameraPermissionResponse): C
   return canAskAgain ? 'denied' : 'blocked';
 }
 
-function photosOf({ assets }: ImagePickerResult): PickedPhoto[] {
-  return (assets ?? []).map(({ uri, exif }) => {
-    const time: unknown = exif?.DateTimeOriginal;
-    return { uri, exifTime: typeof time === 'string' ? time : null };
-  });
-}
+export function expoPhotoPicker({ kept, cache }: Files): PhotoPicker {
+  const photosOf = ({ assets }: ImagePickerResult): Promise<PickedPhoto[]> =>
+    Promise.all(
+      (assets ?? []).map(async ({ uri, exif }) => {
+        const time: unknown = exif?.DateTimeOriginal;
+        return { uri: await keepCopy(kept, uri), exifTime: typeof time === 'string' ? time : null };
+      }),
+    );
 
-export function expoPhotoPicker(cache: Folder): PhotoPicker {
   return {
     cameraAccess: async () => accessOf(await getCameraPermissionsAsync()),
     askForCamera: async () => accessOf(await requestCameraPermissionsAsync()),
@@ -61,13 +64,13 @@ export function expoPhotoPicker(cache: Folder): PhotoPicker {
       return result && 'assets' in result ? photosOf(result) : [];
     },
     openSettings: () => Linking.openSettings(),
-    readCopy: async (uri) => new File(uri).bytes(),
+    readCopy: async (uri) => new File(locateCopy(uri)).bytes(),
     discardCopy: async (uri) => {
-      // A content:// address would be the album's original.
-      const copy = uri.startsWith('file:') ? new File(uri) : null;
+      const copy = isOwnCopy(uri) ? new File(locateCopy(uri)) : null;
       if (copy?.exists) copy.delete();
     },
     discardAllCopies: async () => {
+      await kept.remove(PICKED_FOLDER);
       await cache.remove('ImagePicker');
       await cache.remove('ImageManipulator');
       await Image.clearMemoryCache();

@@ -1,0 +1,27 @@
+import { File, Paths } from 'expo-file-system';
+
+import type { Folder } from '../../domain/ports/files';
+import { PICKED_FOLDER } from '../../domain/storageLayout';
+
+/** A content:// address is the album's original, which is never moved or deleted. */
+export const isOwnCopy = (uri: string): boolean => !uri.startsWith('content:');
+
+/**
+ * Takes the picker's copy out of the cache, which the system clears when space runs low.
+ * The address it gives is relative, because iOS moves the app's folders on each update.
+ */
+export async function keepCopy(kept: Folder, uri: string): Promise<string> {
+  if (!isOwnCopy(uri)) return uri;
+  try {
+    const path = `${PICKED_FOLDER}/${new File(uri).name}`;
+    await kept.moveIn(uri, path);
+    return path;
+  } catch {
+    // The import reads it where it is, and reports its own failure.
+    return uri;
+  }
+}
+
+export function locateCopy(uri: string): string {
+  return uri.startsWith(`${PICKED_FOLDER}/`) ? new File(Paths.document, uri).uri : uri;
+}
