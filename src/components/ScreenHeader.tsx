@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useGoBack } from '../hooks/useGoBack';
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { layout } from '../theme/layout';
 
@@ -15,15 +15,11 @@ interface Props {
 }
 
 export function ScreenHeader({ title, caption, children }: Props): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const crowded = useIsNarrow() && children !== undefined;
   return (
     <View style={[layout.row, crowded && styles.crowded]}>
-      <IconButton
-        label="Back"
-        icon="back"
-        onPress={() => navigation.isFocused() && navigation.goBack()}
-      />
+      <IconButton label="Back" icon="back" onPress={goBack} />
       <View style={layout.fill}>
         <AppText variant={crowded ? 'strong' : 'title'} role="heading" inControl>
           {title}

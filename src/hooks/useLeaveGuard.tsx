@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 
+import { useGoBack } from './useGoBack';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 
 interface LeaveGuard {
@@ -13,6 +14,7 @@ interface LeaveGuard {
 /** Asks before typed text is lost. With `trySave`, it asks only if that gives false. */
 export function useLeaveGuard(unsaved: boolean, trySave?: () => Promise<boolean>): LeaveGuard {
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const leaving = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
@@ -25,7 +27,7 @@ export function useLeaveGuard(unsaved: boolean, trySave?: () => Promise<boolean>
   return {
     leave: () => {
       leaving.current = true;
-      if (navigation.isFocused()) navigation.goBack();
+      goBack();
     },
     sheet: held && (
       <ConfirmSheet

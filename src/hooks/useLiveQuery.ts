@@ -8,7 +8,7 @@ export interface QueryStatus {
   reload: () => void;
 }
 
-interface LiveQuery<Data> extends QueryStatus {
+export interface LiveQuery<Data> extends QueryStatus {
   /** Undefined until this very `read` has answered. */
   data: Data | undefined;
   /** The last answer, even from an earlier `read`. For data that says what it is about. */

@@ -1,9 +1,9 @@
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
 import { ListRow } from '../../components/ListRow';
 import { formatDate } from '../../domain/dates';
 import type { JobSlot } from '../../domain/records';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { usePhotoQuery } from '../../hooks/usePhotoQuery';
 import { useServices } from '../../hooks/useServices';
 
 export function FailedPhotoRow({
@@ -11,11 +11,8 @@ export function FailedPhotoRow({
 }: {
   onOpen: (slot: JobSlot) => void;
 }): ReactElement | null {
-  const { photos, importer } = useServices();
-  const { data: slot, reload } = useLiveQuery(
-    useCallback(() => photos.jobWithFailedPhoto(), [photos]),
-  );
-  useEffect(() => importer.imports.subscribe(reload), [importer, reload]);
+  const { photos } = useServices();
+  const { data: slot } = usePhotoQuery(useCallback(() => photos.jobWithFailedPhoto(), [photos]));
   if (!slot) return null;
   return (
     <ListRow

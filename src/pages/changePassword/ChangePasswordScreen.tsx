@@ -6,18 +6,19 @@ import { ProofFormScreen } from '../../components/ProofFormScreen';
 import { passwordChangeRules } from '../../domain/formRules';
 import { confirmChange } from '../../feedback/toast';
 import { useForm } from '../../hooks/useForm';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
-import type { ScreenProps } from '../../routes/routeParams';
 
-export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
+export function ChangePasswordScreen(): ReactElement {
   const { owner } = useServices();
+  const goBack = useGoBack();
   const [values, setValues] = useState({ current: '', password: '', confirmation: '' });
   const form = useForm(passwordChangeRules, values, setValues);
   const save = (): void =>
     form.submit(async () => {
       await owner.changePassword(values);
       confirmChange('Password changed');
-      if (navigation.isFocused()) navigation.goBack();
+      goBack();
     });
 
   return (

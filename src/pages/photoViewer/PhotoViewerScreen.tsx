@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { StepButtons } from '../../components/StepButtons';
 import { formatInstant } from '../../domain/dates';
 import { useAction } from '../../hooks/useAction';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useJobPhotos } from '../../hooks/useJobPhotos';
 import { useKept } from '../../hooks/useKept';
 import { useServices } from '../../hooks/useServices';
@@ -25,6 +26,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   const service = useServices().photos;
   const query = useJobPhotos(route.params.jobId);
   const sharing = useAction();
+  const goBack = useGoBack();
   const [deleting, setDeleting] = useKept<string | null>('deleting', null);
   // The pager keeps its own position, so a step by button starts a new one.
   const [steps, countStep] = useReducer((count: number) => count + 1, 0);
@@ -51,7 +53,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
             icon="close"
             ground="onDarkWash"
             ink="onDark"
-            onPress={() => navigation.isFocused() && navigation.goBack()}
+            onPress={goBack}
           />
           {photo && (
             <View style={layout.fill} aria-live="polite">

@@ -9,6 +9,7 @@ import { ADDED_PHOTOS, photoFile } from '../../domain/storageLayout';
 import { timestamp, type Context } from '../context';
 import { requireSpace } from '../requireSpace';
 import type { Sweeper } from '../Sweeper';
+import { jobOrDraft } from './jobOrDraft';
 
 export interface ImportProgress extends PhotoImport {
   /** Null while it waits or runs. */
@@ -115,7 +116,7 @@ export class PhotoImporter {
       if ((await files.kept.size(file)) === 0) throw new Error('The resized photo is empty');
       attached = await database.write(async ({ jobs, drafts, photos, photoImports }) => {
         await photoImports.remove(id);
-        const owner = (await jobs.get(jobId)) ?? (await drafts.get(jobId));
+        const owner = await jobOrDraft({ jobs, drafts }, jobId);
         if (owner === null || this.find(id) === undefined) return false;
         if ((await photos.ofJob(jobId)).length >= PHOTOS_PER_JOB) throw new Refusal(JOB_IS_FULL);
         await photos.add({ id, jobId, file, width, height, takenAt });

@@ -7,6 +7,7 @@ import type { CameraAccess } from '../../domain/ports/photos';
 import { createQueue } from '../../domain/queue';
 import type { JobSlot } from '../../domain/records';
 import type { Context } from '../context';
+import { jobOrDraft } from './jobOrDraft';
 
 export type PickOutcome = 'picked' | 'cancelled' | 'denied' | 'blocked';
 
@@ -64,7 +65,7 @@ export class PhotoPickService {
     }
 
     await database.writeQuietly(async ({ jobs, drafts, flags }) => {
-      const owner = (await jobs.get(slot.id)) ?? (await drafts.get(slot.id));
+      const owner = await jobOrDraft({ jobs, drafts }, slot.id);
       if (owner === null) await drafts.put({ ...slot, ...inputFor(null) });
       await flags.set('pickingForJob', slot.id);
     });

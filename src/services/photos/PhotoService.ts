@@ -1,3 +1,4 @@
+import { jobOrDraft } from './jobOrDraft';
 import { tidyUp } from '../../domain/errors';
 import { PHOTOS_PER_JOB } from '../../domain/photoRules';
 import type { JobSlot, Photo } from '../../domain/records';
@@ -43,9 +44,7 @@ export class PhotoService {
   async jobWithFailedPhoto(): Promise<JobSlot | null> {
     const id = this.importer.imports.get().find((item) => item.failure)?.jobId;
     if (id === undefined) return null;
-    return this.context.database.read(
-      async ({ jobs, drafts }) => (await jobs.get(id)) ?? drafts.get(id),
-    );
+    return this.context.database.read((repositories) => jobOrDraft(repositories, id));
   }
 
   async remove(photoId: string): Promise<void> {
