@@ -4,7 +4,7 @@ export const DATABASE_NAME = 'bandal.db';
 export const PHOTOS_FOLDER = `${LOG_FOLDER}/photos`;
 export const DAMAGED_FOLDER = 'damaged';
 /** Photos as the camera or the album gave them, until each is resized and stored. */
-export const PICKED_FOLDER = 'picked';
+export const PICKED_FOLDER = `${LOG_FOLDER}/picked`;
 
 /** In the cache: finished reports and backups, in a folder named after the time each was made. */
 export const EXPORTS_FOLDER = 'exports';

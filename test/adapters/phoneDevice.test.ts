@@ -86,7 +86,7 @@ test('a job with a photo and pay is stored, backed up, and deleted with all that
   expect(system.disk.files()).toContain('kept/damaged/1/bandal.db');
 });
 
-async function shootOnFullPhone() {
+async function shootOnFullPhone({ rowFits } = { rowFits: true }) {
   const files = { ...device.files, freeBytes: async () => 0 };
   const app = await launch(system.disk, { ...device, files });
   await app.owner.setUp({ ...TEST_LOGIN, confirmation: TEST_LOGIN.password });
@@ -95,8 +95,13 @@ async function shootOnFullPhone() {
   ImagePicker.launchCameraAsync.mockResolvedValueOnce({
     assets: [{ uri: pickerCopy(await drawPhoto().toBuffer()) }],
   });
+  const database = await device.databaseFile.open();
+  await database.exec(`CREATE TRIGGER no_room BEFORE INSERT ON photo_imports WHEN NOT ${rowFits}
+    BEGIN SELECT raise(FAIL, 'database or disk is full'); END`);
   await app.picker.pick(slot, 'camera');
   await app.importer.idle();
+  await database.exec('DROP TRIGGER no_room');
+  await database.close();
   expect(app.importer.imports.get()[0].failure.message).toBe('Not enough storage');
   return { app, slot };
 }
@@ -117,6 +122,36 @@ test('a shot that waits for space outlives a cleared cache and the folder move o
   expect(shotsOnDisk()).toEqual([]);
 });
 
+test('a shot whose row did not fit is listed once after a relock, and stored after a kill', async () => {
+  const { app, slot } = await shootOnFullPhone({ rowFits: false });
+  await app.picker.recover();
+  expect(app.importer.imports.get()).toHaveLength(1);
+  await app.close();
+
+  const relaunched = await launch(system.disk, device);
+  await relaunched.picker.recover();
+  expect(recordsOn(relaunched.phone).photos).toMatchObject([{ job_id: slot.id, width: 60 }]);
+  expect(shotsOnDisk()).toEqual([]);
+});
+
+test('a shot that Android hands over late is given once', async () => {
+  const exif = { DateTimeOriginal: '2022:08:14 14:12:00' };
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce({
+    assets: [{ uri: pickerCopy('shot'), exif }],
+  });
+  expect(await device.photoPicker.interruptedPick('job')).toEqual([
+    { uri: 'log/picked/job/shot.jpeg', exifTime: exif.DateTimeOriginal },
+  ]);
+});
+
+test('a waiting shot is set aside with a damaged log', async () => {
+  const { app } = await shootOnFullPhone();
+  await app.close();
+  await device.databaseFile.setAside('1');
+  await (await launch(system.disk, device)).picker.recover();
+  expect(shotsOnDisk()).toEqual([expect.stringMatching('^kept/damaged/1/')]);
+});
+
 test('Erase everything removes a shot that an earlier run left waiting', async () => {
   const { app } = await shootOnFullPhone();
   await app.close();
@@ -130,7 +165,7 @@ test('the album’s original stays where it is, and a missing copy does not fail
   const original = system.disk.put('provider/shot.jpeg', 'original');
   const uris = ['content://shot.jpeg', `file://${system.disk.root}/cache/missing.jpeg`];
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: uris.map((uri) => ({ uri })) });
-  const picked = await device.photoPicker.chooseFromAlbum(2);
+  const picked = await device.photoPicker.chooseFromAlbum(2, 'job');
   for (const { uri } of picked) await device.photoPicker.discardCopy(uri);
   expect(picked.map(({ uri }) => uri)).toEqual(uris);
   expect(existsSync(original)).toBe(true);

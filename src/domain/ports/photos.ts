@@ -13,10 +13,10 @@ export interface PickedPhoto {
 export interface PhotoPicker {
   cameraAccess(): Promise<CameraAccess>;
   askForCamera(): Promise<CameraAccess>;
-  takePhoto(): Promise<PickedPhoto[] | 'blocked'>;
-  chooseFromAlbum(limit: number): Promise<PickedPhoto[]>;
-  /** What was picked while the system had closed the app. Given once. */
-  interruptedPick(): Promise<PickedPhoto[]>;
+  takePhoto(jobId: string): Promise<PickedPhoto[] | 'blocked'>;
+  chooseFromAlbum(limit: number, jobId: string): Promise<PickedPhoto[]>;
+  /** What was picked while the system had closed the app, and the job's copies that still wait. */
+  interruptedPick(jobId: string): Promise<PickedPhoto[]>;
   openSettings(): Promise<void>;
   readCopy(uri: string): Promise<Uint8Array>;
   discardCopy(uri: string): Promise<void>;

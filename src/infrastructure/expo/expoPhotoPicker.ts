@@ -14,7 +14,7 @@ import {
 import { Linking } from 'react-native';
 
 import { hasCode } from './errorCodes';
-import { isOwnCopy, keepCopy, locateCopy } from './pickedCopies';
+import { isOwnCopy, keepCopy, locateCopy, waitingCopies } from './pickedCopies';
 import type { Files } from '../../domain/ports/files';
 import type { CameraAccess, PhotoPicker, PickedPhoto } from '../../domain/ports/photos';
 import { PICKED_FOLDER } from '../../domain/storageLayout';
@@ -29,20 +29,23 @@ function accessOf({ granted, status, canAskAgain }: CameraPermissionResponse): C
 }
 
 export function expoPhotoPicker({ kept, cache }: Files): PhotoPicker {
-  const photosOf = ({ assets }: ImagePickerResult): Promise<PickedPhoto[]> =>
+  const photosOf = (jobId: string, { assets }: ImagePickerResult): Promise<PickedPhoto[]> =>
     Promise.all(
       (assets ?? []).map(async ({ uri, exif }) => {
         const time: unknown = exif?.DateTimeOriginal;
-        return { uri: await keepCopy(kept, uri), exifTime: typeof time === 'string' ? time : null };
+        return {
+          uri: await keepCopy(kept, jobId, uri),
+          exifTime: typeof time === 'string' ? time : null,
+        };
       }),
     );
 
   return {
     cameraAccess: async () => accessOf(await getCameraPermissionsAsync()),
     askForCamera: async () => accessOf(await requestCameraPermissionsAsync()),
-    takePhoto: async () => {
+    takePhoto: async (jobId) => {
       try {
-        return photosOf(await launchCameraAsync(OPTIONS));
+        return photosOf(jobId, await launchCameraAsync(OPTIONS));
       } catch (error) {
         if (hasCode(error, 'ERR_MISSING_CAMERA_PERMISSION', 'ERR_USER_REJECTED_PERMISSIONS')) {
           return 'blocked';
@@ -50,8 +53,9 @@ export function expoPhotoPicker({ kept, cache }: Files): PhotoPicker {
         throw error;
       }
     },
-    chooseFromAlbum: async (limit) =>
+    chooseFromAlbum: async (limit, jobId) =>
       photosOf(
+        jobId,
         await launchImageLibraryAsync({
           ...OPTIONS,
           allowsMultipleSelection: limit > 1,
@@ -59,9 +63,12 @@ export function expoPhotoPicker({ kept, cache }: Files): PhotoPicker {
           orderedSelection: true,
         }),
       ),
-    interruptedPick: async () => {
+    interruptedPick: async (jobId) => {
+      const waiting = (await waitingCopies(kept, jobId)).map((uri) => ({ uri, exifTime: null }));
       const result = await getPendingResultAsync();
-      return result && 'assets' in result ? photosOf(result) : [];
+      return result && 'assets' in result
+        ? [...waiting, ...(await photosOf(jobId, result))]
+        : waiting;
     },
     openSettings: () => Linking.openSettings(),
     readCopy: async (uri) => new File(locateCopy(uri)).bytes(),

@@ -6,20 +6,26 @@ import { PICKED_FOLDER } from '../../domain/storageLayout';
 /** A content:// address is the album's original, which is never moved or deleted. */
 export const isOwnCopy = (uri: string): boolean => !uri.startsWith('content:');
 
+const folderOf = (jobId: string): string => `${PICKED_FOLDER}/${jobId}`;
+
 /**
  * Takes the picker's copy out of the cache, which the system clears when space runs low.
  * The address it gives is relative, because iOS moves the app's folders on each update.
  */
-export async function keepCopy(kept: Folder, uri: string): Promise<string> {
+export async function keepCopy(kept: Folder, jobId: string, uri: string): Promise<string> {
   if (!isOwnCopy(uri)) return uri;
   try {
-    const path = `${PICKED_FOLDER}/${new File(uri).name}`;
+    const path = `${folderOf(jobId)}/${new File(uri).name}`;
     await kept.moveIn(uri, path);
     return path;
   } catch {
     // The import reads it where it is, and reports its own failure.
     return uri;
   }
+}
+
+export async function waitingCopies(kept: Folder, jobId: string): Promise<string[]> {
+  return (await kept.list(folderOf(jobId))).map((name) => `${folderOf(jobId)}/${name}`);
 }
 
 export function locateCopy(uri: string): string {

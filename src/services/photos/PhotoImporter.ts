@@ -36,7 +36,9 @@ export class PhotoImporter {
 
   async add(jobId: string, picked: PickedPhoto[]): Promise<void> {
     const { database, random, clock } = this.context;
-    const added = picked.map(({ uri, exifTime }) => ({
+    const listed = new Set(this.imports.get().map((item) => item.sourceUri));
+    const fresh = picked.filter(({ uri }) => !listed.has(uri));
+    const added = fresh.map(({ uri, exifTime }) => ({
       id: random.uuid(),
       jobId,
       sourceUri: uri,
@@ -45,8 +47,12 @@ export class PhotoImporter {
     }));
     // If the note cannot be written, the imports still run and report their own failure.
     await tidyUp(
-      database.writeQuietly(async ({ photoImports, flags }) => {
-        for (const item of added) await photoImports.put(item);
+      database.writeQuietly(async ({ photoImports, photos, flags }) => {
+        // An earlier import whose own note failed is noted now, since the flag stood in for it.
+        for (const item of [...this.imports.get(), ...added]) {
+          const isKnown = (await photoImports.get(item.id)) ?? (await photos.get(item.id));
+          if (!isKnown) await photoImports.put(item);
+        }
         await flags.set('pickingForJob', null);
       }),
     );

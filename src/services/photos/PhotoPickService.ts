@@ -41,13 +41,16 @@ export class PhotoPickService {
     }
   }
 
-  /** Takes up unfinished imports, and a photo taken while Android had closed the app. */
+  /** Takes up unfinished imports, and photos of a pick that never reached the database. */
   async recover(): Promise<void> {
     const { database, photoPicker } = this.context;
     await this.inOrder(async () => {
       await this.importer.resume();
       const jobId = await database.read(({ flags }) => flags.get('pickingForJob'));
-      if (jobId !== null) await this.importer.add(jobId, await photoPicker.interruptedPick());
+      if (jobId === null) return;
+      // A running import could remove its copy after it was found waiting.
+      await this.importer.idle();
+      await this.importer.add(jobId, await photoPicker.interruptedPick(jobId));
     });
     await this.importer.idle();
     await this.inOrder(async () => {
@@ -70,8 +73,8 @@ export class PhotoPickService {
       await flags.set('pickingForJob', slot.id);
     });
     const picked = await (source === 'camera'
-      ? photoPicker.takePhoto()
-      : photoPicker.chooseFromAlbum(freeSlots));
+      ? photoPicker.takePhoto(slot.id)
+      : photoPicker.chooseFromAlbum(freeSlots, slot.id));
     if (picked === 'blocked') return picked;
     // Some Android pickers ignore the limit.
     await this.importer.add(slot.id, picked.slice(0, freeSlots));
