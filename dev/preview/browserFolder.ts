@@ -71,7 +71,6 @@ export function browserFolder(root: string): BrowserFolder {
       await putFrom(sourceUri, path);
       URL.revokeObjectURL(sourceUri);
     },
-    readText: async (path) => (await fileAt(path)).text(),
     readBase64: async (path) => base64Of(await fileAt(path)),
     writeBase64: (path, base64) => putFrom(`data:;base64,${base64}`, path),
     openReader: async (path) => {

@@ -81,9 +81,6 @@ export class File extends Entry {
   async bytes() {
     return new Uint8Array(fs.readFileSync(pathOf(this.uri)));
   }
-  async text() {
-    return fs.readFileSync(pathOf(this.uri), 'utf8');
-  }
   async base64() {
     return fs.readFileSync(pathOf(this.uri), 'base64');
   }

@@ -14,13 +14,13 @@ export async function exerciseFolder(folder: Folder) {
   ];
   await folder.remove('a/none');
   const missingReadsFail = [
-    await fails(folder.readText('a/none')),
+    await fails(readText(folder, 'a/none')),
     await fails(folder.readBase64('a/none')),
     await fails(folder.openReader('a/none')),
   ];
 
   await folder.writeBase64('a/b/photo', btoa('a longer first version'));
-  const text = await folder.readText('a/b/photo');
+  const text = await readText(folder, 'a/b/photo');
   await folder.writeBase64('a/b/photo', '/9j/+w==');
   const overwritten = [await folder.size('a/b/photo'), await folder.readBase64('a/b/photo')];
 
@@ -63,3 +63,8 @@ export const FOLDER_CONTRACT = {
   chunks: [[0xef, 0xbb, 0xbf, 0xeb], [0xb0, 0xa9, 0x21], []],
   removed: [null],
 };
+
+async function readText(folder, path) {
+  const reader = await folder.openReader(path);
+  return new TextDecoder().decode(await reader.read(256).finally(() => reader.close()));
+}

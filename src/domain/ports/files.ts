@@ -22,7 +22,6 @@ export interface Folder {
   remove(path: string): Promise<void>;
   /** Replaces a file that is there. */
   moveIn(sourceUri: string, path: string): Promise<void>;
-  readText(path: string): Promise<string>;
   readBase64(path: string): Promise<string>;
   writeBase64(path: string, base64: string): Promise<void>;
   openReader(path: string): Promise<ByteReader>;
