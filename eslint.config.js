@@ -11,6 +11,10 @@ const NO_FRAMEWORKS = {
   regex: '^(@?react|@?expo|@reduxjs|node:)',
   message: 'This layer is plain TypeScript.',
 };
+const DOMAIN = [
+  NO_FRAMEWORKS,
+  folders(`services|infrastructure|${SCREEN_FOLDERS}`, 'domain imports no other layer.'),
+];
 const NO_DEVICE = [
   folders('infrastructure', 'Screens reach the device through a service.'),
   {
@@ -88,11 +92,12 @@ module.exports = defineConfig([
     },
   },
   importsOf(SHIPPED),
-  importsOf(
-    ['src/domain/**/*.ts'],
-    NO_FRAMEWORKS,
-    folders(`services|infrastructure|${SCREEN_FOLDERS}`, 'domain imports no other layer.'),
-  ),
+  importsOf(['src/domain/ports/*.ts'], ...DOMAIN),
+  importsOf(['src/domain/*.ts'], ...DOMAIN, folders('ports', 'Ports know rules, not the reverse.')),
+  importsOf(['src/domain/utils/*.ts'], NO_FRAMEWORKS, {
+    regex: '^\\.\\./',
+    message: 'A general helper knows nothing of Bandal.',
+  }),
   importsOf(
     ['src/services/**/*.ts'],
     NO_FRAMEWORKS,

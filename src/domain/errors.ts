@@ -41,6 +41,6 @@ export function explain(error: unknown, otherwise: Failure = NOT_SAVED): Failure
 }
 
 /** For clean-up that the next sweep repeats: its failure must not undo or hide finished work. */
-export async function tidyUp(step: Promise<unknown>): Promise<void> {
+export async function bestEffort(step: Promise<unknown>): Promise<void> {
   await step.catch(() => undefined);
 }

@@ -1,4 +1,4 @@
-import type { JobWithCrew } from './records';
+import type { LoggedJob } from './records';
 import { groupDigits } from './text';
 
 export interface Totals {
@@ -7,7 +7,7 @@ export interface Totals {
   labour: number;
 }
 
-export function totalsOf(jobs: JobWithCrew[]): Totals {
+export function totalsOf(jobs: LoggedJob[]): Totals {
   return {
     jobs: jobs.length,
     income: jobs.reduce((sum, job) => sum + job.income, 0),

@@ -1,5 +1,3 @@
-import type { Clock } from './ports/device';
-
 const TRIES = 5;
 const LOCKOUT_MS = 30_000;
 const RELOCK_MS = 5 * 60_000;
@@ -9,8 +7,8 @@ export interface Attempts {
   lockedUntil: number | null;
 }
 
-/** Both clocks, read when the app went to the background. */
-export interface Departure {
+/** Both clocks at one moment, in milliseconds. */
+export interface ClockReading {
   wall: number;
   monotonic: number;
 }
@@ -21,9 +19,9 @@ export interface LockState {
   /** Trips to the background that are not judged yet. The app is covered while there is one. */
   absences: number;
   /** Rises whenever the phone may have changed hands. What was proved before counts no more. */
-  visit: number;
+  sessionId: number;
   /** Rises whenever another log takes the place of this one: at launch, a restore and a wipe. */
-  log: number;
+  logGeneration: number;
 }
 
 export type LockEvent =
@@ -35,7 +33,7 @@ export type LockEvent =
   | { type: 'opened' }
   | { type: 'lockRequested' }
   | { type: 'left' }
-  | { type: 'returned'; departure: Departure | null };
+  | { type: 'returned'; departure: ClockReading | null };
 
 export const NO_ATTEMPTS: Attempts = { failed: 0, lockedUntil: null };
 
@@ -43,8 +41,8 @@ export const LOCKED_AT_LAUNCH: LockState = {
   phase: 'locked',
   attempts: NO_ATTEMPTS,
   absences: 0,
-  visit: 0,
-  log: 0,
+  sessionId: 0,
+  logGeneration: 0,
 };
 
 /** Ends a lockout that has run out, and shortens one that a clock set back has stretched. */
@@ -55,32 +53,34 @@ function settle(attempts: Attempts, now: number): Attempts {
   return attempts.lockedUntil > latest ? { ...attempts, lockedUntil: latest } : attempts;
 }
 
-function wasBrief(departure: Departure | null, clock: Clock): boolean {
+function wasBrief(departure: ClockReading | null, now: ClockReading): boolean {
   if (departure === null) return false;
-  const elapsed = [clock.now() - departure.wall, clock.monotonic() - departure.monotonic];
+  const elapsed = [now.wall - departure.wall, now.monotonic - departure.monotonic];
   return elapsed.every((milliseconds) => milliseconds >= 0 && milliseconds < RELOCK_MS);
 }
 
 function relock(state: LockState): LockState {
-  return state.phase === 'setup' ? state : { ...state, phase: 'locked', visit: state.visit + 1 };
+  return state.phase === 'setup'
+    ? state
+    : { ...state, phase: 'locked', sessionId: state.sessionId + 1 };
 }
 
-export function nextLockState(state: LockState, event: LockEvent, clock: Clock): LockState {
+export function nextLockState(state: LockState, event: LockEvent, now: ClockReading): LockState {
   switch (event.type) {
     case 'logLoaded':
       return {
         phase: event.attempts === null ? 'setup' : 'locked',
         attempts: event.attempts ?? NO_ATTEMPTS,
         absences: state.absences,
-        visit: state.visit + 1,
-        log: state.log + 1,
+        sessionId: state.sessionId + 1,
+        logGeneration: state.logGeneration + 1,
       };
     case 'timePassed':
-      return { ...state, attempts: settle(state.attempts, clock.now()) };
+      return { ...state, attempts: settle(state.attempts, now.wall) };
     case 'tryStarted': {
       // A try counts as wrong until it proves right, so killing the app cannot take it back.
       const failed = state.attempts.failed + 1;
-      const lockedUntil = failed >= TRIES ? clock.now() + LOCKOUT_MS : null;
+      const lockedUntil = failed >= TRIES ? now.wall + LOCKOUT_MS : null;
       return { ...state, attempts: { failed, lockedUntil } };
     }
     case 'passwordMatched':
@@ -96,7 +96,7 @@ export function nextLockState(state: LockState, event: LockEvent, clock: Clock):
       return { ...state, absences: state.absences + 1 };
     case 'returned': {
       const back = { ...state, absences: state.absences - 1 };
-      return wasBrief(event.departure, clock) ? back : relock(back);
+      return wasBrief(event.departure, now) ? back : relock(back);
     }
   }
 }

@@ -42,7 +42,7 @@ export interface Participant {
   laborCost: number;
 }
 
-export interface JobWithCrew extends Job {
+export interface LoggedJob extends Job {
   /** Orders the jobs of one date, and marks where the next page starts. */
   position: number;
   crew: Participant[];

@@ -3,7 +3,7 @@ import { formatDate } from './dates';
 import { formatMargin, profitOf, totalsOf, type Totals } from './figures';
 import { formatWon } from './money';
 import type { Period } from './period';
-import type { JobWithCrew } from './records';
+import type { LoggedJob } from './records';
 import { groupDigits } from './text';
 
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -29,7 +29,7 @@ export function reportHeader({ from, to }: Period, totals: Totals): string {
 }
 
 /** Typed text never starts a line, so it cannot pass for a figure. */
-export function reportEntry(job: JobWithCrew): string {
+export function reportEntry(job: LoggedJob): string {
   const totals = totalsOf([job]);
   const details = job.details.trim().replace(/\n/g, '\r\n    ');
   return asText([

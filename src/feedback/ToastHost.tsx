@@ -5,7 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import type { ToastExtras } from './toast';
 import { AppText } from '../components/AppText';
-import { Chip } from '../components/Chip';
+import { Chip } from '../components/buttons/Chip';
 import { layout } from '../theme/layout';
 import { colors, radii, sizes } from '../theme/tokens';
 

@@ -22,7 +22,7 @@ function show(message: string, undo?: Undo): void {
 }
 
 /** Confirms a finished change. Failures stay on the screen in a notice. */
-export function confirmChange(message: string, undo?: Undo): void {
+export function showToast(message: string, undo?: Undo): void {
   haptics.saved();
   show(message, undo);
 }

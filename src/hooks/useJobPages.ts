@@ -2,14 +2,14 @@ import { useCallback, useRef, useState } from 'react';
 
 import { useLiveQuery, type QueryStatus } from './useLiveQuery';
 import type { PageRequest } from '../domain/ports/repositories';
-import type { JobWithCrew } from '../domain/records';
+import type { LoggedJob } from '../domain/records';
 
 const PAGE = 30;
 
-type ReadPage = (page: PageRequest) => Promise<JobWithCrew[]>;
+type ReadPage = (page: PageRequest) => Promise<LoggedJob[]>;
 
 interface Loaded {
-  jobs: JobWithCrew[];
+  jobs: LoggedJob[];
   hasMore: boolean;
 }
 
@@ -21,7 +21,7 @@ export interface JobPages extends QueryStatus {
   loadMore: () => void;
 }
 
-async function load(readPage: ReadPage, before: JobWithCrew[], count: number): Promise<Loaded> {
+async function load(readPage: ReadPage, before: LoggedJob[], count: number): Promise<Loaded> {
   const page = await readPage({ after: before.at(-1) ?? null, limit: count + 1 });
   return { jobs: [...before, ...page.slice(0, count)], hasMore: page.length > count };
 }

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useRef, useState, type ReactElement } from 'react';
 
 import { useGoBack } from './useGoBack';
-import { ConfirmSheet } from '../components/ConfirmSheet';
+import { ConfirmSheet } from '../components/sheets/ConfirmSheet';
 
 interface LeaveGuard {
   /** The question, while one is being asked. */

@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from './useServices';
 
-/** Calls back each time the app moves to that place. */
-export function usePresence(place: 'background' | 'foreground', onArrival: () => void): void {
+/** Calls back each time the app moves to that state. */
+export function usePresence(appState: 'background' | 'foreground', onArrival: () => void): void {
   const { presence } = useServices();
   const arrive = useEffectEvent(onArrival);
-  useEffect(() => presence.subscribe((now) => now === place && arrive()), [presence, place]);
+  useEffect(() => presence.subscribe((now) => now === appState && arrive()), [presence, appState]);
 }

@@ -1,12 +1,12 @@
-import { createCell, type Cell } from '../domain/cell';
-import { isStorageFull, tidyUp } from '../domain/errors';
+import { isStorageFull, bestEffort } from '../domain/errors';
 import type { LockState } from '../domain/lockMachine';
+import { isDamage, NewerDatabase, openDatabase } from './sqlite/openDatabase';
 import type { Device } from '../domain/ports/device';
-import { createQueue } from '../domain/queue';
 import { PHOTOS_FOLDER } from '../domain/storageLayout';
+import { createCell, type Cell } from '../domain/utils/cell';
+import { createQueue } from '../domain/utils/queue';
 import { createServices } from '../services/createServices';
 import type { Launch, Launcher, OpenProblem } from '../services/launch';
-import { isDamage, NewerDatabase, openDatabase } from './sqlite/openDatabase';
 
 function problemOf(error: unknown): OpenProblem {
   if (error instanceof NewerDatabase) return 'newer';
@@ -23,7 +23,7 @@ export function createLauncher(device: Device, lockState: Cell<LockState>): Laun
 
   async function close(): Promise<void> {
     stopWatching?.();
-    if (connection) await tidyUp(connection.close());
+    if (connection) await bestEffort(connection.close());
     connection = stopWatching = undefined;
   }
 
@@ -42,7 +42,7 @@ export function createLauncher(device: Device, lockState: Cell<LockState>): Laun
 
       const services = createServices({ ...device, database }, lockState);
       await services.lock.load();
-      await tidyUp(services.wipe.finish());
+      await bestEffort(services.wipe.finish());
       stopWatching = services.lock.watchPresence();
       state.set({ status: 'ready', services, startOnRestore: startOver });
     } catch (error) {

@@ -1,8 +1,8 @@
 import { configureStore, createSlice, type PayloadAction, type Store } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 
-import type { Cell } from '../domain/cell';
 import { LOCKED_AT_LAUNCH, type LockState } from '../domain/lockMachine';
+import type { Cell } from '../domain/utils/cell';
 
 const lockSlice = createSlice({
   name: 'lock',

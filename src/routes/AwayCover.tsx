@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Brand } from '../components/Brand';
-import { tidyUp } from '../domain/errors';
+import { Brand } from '../components/frames/Brand';
+import { bestEffort } from '../domain/errors';
 import { useServices } from '../hooks/useServices';
 import { useLock } from '../redux/lockStore';
 import { layout } from '../theme/layout';
@@ -14,7 +14,7 @@ export function AwayCover({ children }: { children: ReactNode }): ReactElement {
   const away = useLock((state) => state.absences > 0);
   // Android refuses this while the app has no window, so each return asks again.
   useEffect(() => {
-    if (!away) void tidyUp(privacy.apply());
+    if (!away) void bestEffort(privacy.apply());
   }, [privacy, away]);
 
   return (

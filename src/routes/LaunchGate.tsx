@@ -16,7 +16,7 @@ import { fonts } from '../theme/typography';
 /** Opens the log. The splash stays exactly as long as that and the fonts take. */
 export function LaunchGate({ launcher }: { launcher: Launcher }): ReactElement | null {
   const launch = useSyncExternalStore(launcher.state.subscribe, launcher.state.get);
-  const log = useLock((state) => state.log);
+  const logGeneration = useLock((state) => state.logGeneration);
   const [fontsLoaded, fontError] = useFonts({ [fonts.medium]: mediumFont, [fonts.bold]: boldFont });
   const ready = launch.status !== 'opening' && (fontsLoaded || fontError !== null);
 
@@ -35,7 +35,7 @@ export function LaunchGate({ launcher }: { launcher: Launcher }): ReactElement |
     <ServicesContext value={launch.services}>
       <AwayCover>
         <CrashBoundary>
-          <LockGate key={log} startOnRestore={launch.startOnRestore} />
+          <LockGate key={logGeneration} startOnRestore={launch.startOnRestore} />
         </CrashBoundary>
       </AwayCover>
     </ServicesContext>

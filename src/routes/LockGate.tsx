@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { Place } from './Place';
+import { RetainedNavigation } from './RetainedNavigation';
 import { lockedScreens, privateScreens, setupScreens } from './screens';
 import { ScreenStack } from './ScreenStack';
 import { useHousekeeping } from './useHousekeeping';
-import { KeptContext } from '../hooks/useKept';
+import { RetainedStateContext } from '../hooks/useRetainedState';
 import { useServices } from '../hooks/useServices';
 import { useLock } from '../redux/lockStore';
 
@@ -14,29 +14,29 @@ const ON_BACKUP = { routes: [{ name: 'Entry' }, { name: 'Backup' }] };
 export function LockGate({ startOnRestore }: { startOnRestore: boolean }): ReactElement {
   const { backup } = useServices();
   const phase = useLock((state) => state.phase);
-  const visit = useLock((state) => state.visit);
-  const [place] = useState(() => new Place());
-  const [firstVisit] = useState(visit);
+  const sessionId = useLock((state) => state.sessionId);
+  const [retained] = useState(() => new RetainedNavigation());
+  const [firstSessionId] = useState(sessionId);
   useHousekeeping(phase === 'open');
 
   if (phase === 'open') {
     return (
-      <KeptContext value={place.kept}>
+      <RetainedStateContext value={retained.values}>
         <ScreenStack
           screens={privateScreens}
-          initialState={place.history}
-          onStateChange={place.remember}
+          initialState={retained.history}
+          onStateChange={retained.remember}
         />
-      </KeptContext>
+      </RetainedStateContext>
     );
   }
 
   const restoring = phase === 'setup' ? startOnRestore : backup.step()?.kind === 'restored';
   return (
     <ScreenStack
-      key={visit}
+      key={sessionId}
       screens={phase === 'setup' ? setupScreens : lockedScreens}
-      initialState={restoring && visit === firstVisit ? ON_BACKUP : undefined}
+      initialState={restoring && sessionId === firstSessionId ? ON_BACKUP : undefined}
     />
   );
 }

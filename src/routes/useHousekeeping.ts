@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-import { tidyUp } from '../domain/errors';
+import { bestEffort } from '../domain/errors';
 import { useServices } from '../hooks/useServices';
 
 // The calendar gets the phone to itself first.
@@ -12,11 +12,11 @@ export function useHousekeeping(open: boolean): void {
   const swept = useRef(false);
   useEffect(() => {
     if (!open) return;
-    void tidyUp(picker.recover());
+    void bestEffort(picker.recover());
     if (swept.current) return;
     const timer = setTimeout(() => {
       swept.current = true;
-      void tidyUp(sweeper.sweep());
+      void bestEffort(sweeper.sweep());
     }, SWEEP_DELAY_MS);
     return () => clearTimeout(timer);
   }, [open, picker, sweeper]);

@@ -4,7 +4,7 @@ import type { Totals } from '../domain/figures';
 import { periodProblem, type Period } from '../domain/period';
 import type { TextWriter } from '../domain/ports/files';
 import type { PageRequest } from '../domain/ports/repositories';
-import type { JobWithCrew } from '../domain/records';
+import type { LoggedJob } from '../domain/records';
 import { reportEntry, reportFileName, reportHeader } from '../domain/report';
 import type { LockService } from './lock/LockService';
 import type { Sweeper } from './Sweeper';
@@ -29,27 +29,27 @@ export class StatisticsService {
     return this.context.database.read(({ ledger }) => ledger.totals(checked(period)));
   }
 
-  jobs(period: Period, page: PageRequest): Promise<JobWithCrew[]> {
+  jobs(period: Period, page: PageRequest): Promise<LoggedJob[]> {
     return this.context.database.read(({ ledger }) => ledger.inPeriod(checked(period), page));
   }
 
   async print(period: Period): Promise<void> {
-    const { visit } = this.lock.state.get();
+    const { sessionId } = this.lock.state.get();
     const { uri } = await this.sweeper.keepAwayDuring(() =>
       writeExport(this.context, reportFileName(checked(period)), (writer) =>
         this.writeReport(period, writer),
       ),
     );
     // After a relock the share sheet would open over Login.
-    if (this.lock.isStillHere(visit)) await this.context.exchange.share(uri, 'text/plain');
+    if (this.lock.isStillHere(sessionId)) await this.context.exchange.share(uri, 'text/plain');
   }
 
   private writeReport(period: Period, writer: TextWriter): Promise<void> {
     return this.context.database.read(async ({ ledger }) => {
       await writer.write(reportHeader(period, await ledger.totals(period)));
-      let after: JobWithCrew | null = null;
+      let after: LoggedJob | null = null;
       do {
-        const jobs: JobWithCrew[] = await ledger.inPeriod(period, { after, limit: JOBS_PER_WRITE });
+        const jobs: LoggedJob[] = await ledger.inPeriod(period, { after, limit: JOBS_PER_WRITE });
         await writer.write(jobs.map(reportEntry).join(''));
         await this.context.scheduler.yieldToScreen();
         after = jobs[JOBS_PER_WRITE - 1] ?? null;

@@ -1,6 +1,6 @@
 import type { Context } from './context';
-import { createQueue } from '../domain/queue';
 import { EXPORTS_FOLDER, PHOTOS_FOLDER, UNFINISHED_FOLDER } from '../domain/storageLayout';
+import { createQueue } from '../domain/utils/queue';
 
 // Android shares a link to the file, and the receiving app may read it much later.
 const EXPORT_LIFETIME_MS = 24 * 60 * 60_000;

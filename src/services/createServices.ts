@@ -1,4 +1,3 @@
-import type { Cell } from '../domain/cell';
 import type { LockState } from '../domain/lockMachine';
 import { BackupService } from './backup/BackupService';
 import type { Context } from './context';
@@ -17,6 +16,7 @@ import { StatisticsService } from './StatisticsService';
 import { Sweeper } from './Sweeper';
 import { WorkerService } from './WorkerService';
 import type { Clock, Presence } from '../domain/ports/device';
+import type { Cell } from '../domain/utils/cell';
 
 /** All that a screen can ask for. */
 export interface Services {

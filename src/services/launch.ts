@@ -1,5 +1,5 @@
 import type { Services } from './createServices';
-import type { Cell } from '../domain/cell';
+import type { Cell } from '../domain/utils/cell';
 
 export type OpenProblem = 'damaged' | 'newer' | 'full' | 'unavailable';
 

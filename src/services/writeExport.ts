@@ -1,5 +1,5 @@
 import type { Context } from './context';
-import { tidyUp } from '../domain/errors';
+import { bestEffort } from '../domain/errors';
 import type { TextWriter } from '../domain/ports/files';
 import { EXPORTS_FOLDER, UNFINISHED_FOLDER } from '../domain/storageLayout';
 
@@ -23,6 +23,6 @@ export async function writeExport<Result>(
     await cache.moveIn(await addressOf(unfinished), finished);
     return { uri: await addressOf(finished), result };
   } finally {
-    await tidyUp(cache.remove(unfinished));
+    await bestEffort(cache.remove(unfinished));
   }
 }

@@ -8,11 +8,11 @@ import sharp from 'sharp';
 
 import { nodeDriver } from './nodeDriver';
 import { nodeFolder } from './nodeFolder';
-import { createCell } from '../../src/domain/cell';
 import { JPEG_QUALITY, shrinkTarget } from '../../src/domain/photoRules';
 import type { Device } from '../../src/domain/ports/device';
 import type { CameraAccess, PickedPhoto } from '../../src/domain/ports/photos';
 import { DAMAGED_FOLDER, DATABASE_NAME, LOG_FOLDER } from '../../src/domain/storageLayout';
+import { createCell } from '../../src/domain/utils/cell';
 
 const folders: string[] = [];
 

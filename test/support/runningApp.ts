@@ -3,8 +3,8 @@ import { createHash } from 'node:crypto';
 import { TestPhone } from './TestPhone';
 import { installSampleLog } from '../../dev/sample/installSampleLog';
 import { TEST_LOGIN } from '../../dev/testLogin';
-import { createCell } from '../../src/domain/cell';
 import { LOCKED_AT_LAUNCH } from '../../src/domain/lockMachine';
+import { createCell } from '../../src/domain/utils/cell';
 import { createLauncher } from '../../src/infrastructure/createLauncher';
 
 export type RunningApp = Awaited<ReturnType<typeof launch>>;

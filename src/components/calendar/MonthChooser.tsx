@@ -7,9 +7,9 @@ import { layout } from '../../theme/layout';
 import { surfaces } from '../../theme/surfaces';
 import { sizes } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { Chip } from '../Chip';
-import { StepButtons } from '../StepButtons';
-import { Tappable } from '../Tappable';
+import { Chip } from '../buttons/Chip';
+import { StepButtons } from '../buttons/StepButtons';
+import { Tappable } from '../buttons/Tappable';
 
 interface Choice {
   label: string;

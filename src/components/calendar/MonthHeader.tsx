@@ -7,10 +7,10 @@ import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { layout } from '../../theme/layout';
 import { sizes } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { Chip } from '../Chip';
+import { Chip } from '../buttons/Chip';
+import { StepButtons } from '../buttons/StepButtons';
+import { AreaButton, TapArea } from '../buttons/TapArea';
 import { Icon } from '../Icon';
-import { StepButtons } from '../StepButtons';
-import { AreaButton, TapArea } from '../TapArea';
 
 interface Props {
   month: Month;

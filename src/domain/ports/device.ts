@@ -1,4 +1,4 @@
-import type { Departure } from '../lockMachine';
+import type { ClockReading } from '../lockMachine';
 import type { DatabaseFile } from './database';
 import type { FileExchange, Files } from './files';
 import type { PhotoPicker, PhotoResizer } from './photos';
@@ -24,12 +24,12 @@ interface Randomness {
 
 export interface Presence {
   /** Reports each move between background and foreground. System prompts are not a move. */
-  subscribe(listener: (place: 'background' | 'foreground') => void): () => void;
+  subscribe(listener: (appState: 'background' | 'foreground') => void): () => void;
 }
 
 interface DepartureStore {
-  save(departure: Departure): Promise<void>;
-  load(): Promise<Departure | null>;
+  save(departure: ClockReading): Promise<void>;
+  load(): Promise<ClockReading | null>;
 }
 
 export interface ScreenPrivacy {

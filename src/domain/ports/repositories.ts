@@ -7,7 +7,7 @@ import type {
   Instant,
   Job,
   JobDraft,
-  JobWithCrew,
+  LoggedJob,
   Participant,
   Photo,
   PhotoImport,
@@ -52,17 +52,17 @@ interface JobRepository extends RecordTable<Job> {
 
 export interface PageRequest {
   /** The last job of the page before. */
-  after: JobWithCrew | null;
+  after: LoggedJob | null;
   limit: number;
 }
 
 /** Jobs with their crew and figures. */
 export interface LedgerRepository {
-  job(id: string): Promise<JobWithCrew | null>;
-  onDate(date: WorkDate): Promise<JobWithCrew[]>;
-  latestBefore(date: WorkDate): Promise<JobWithCrew | null>;
+  job(id: string): Promise<LoggedJob | null>;
+  onDate(date: WorkDate): Promise<LoggedJob[]>;
+  latestBefore(date: WorkDate): Promise<LoggedJob | null>;
   /** Oldest first. */
-  inPeriod(period: Period, page: PageRequest): Promise<JobWithCrew[]>;
+  inPeriod(period: Period, page: PageRequest): Promise<LoggedJob[]>;
   totals(period: Period): Promise<Totals>;
   jobsPerDate(period: Period): Promise<Record<WorkDate, number>>;
   hasJobs(): Promise<boolean>;
@@ -70,7 +70,7 @@ export interface LedgerRepository {
 
 export interface SearchRepository {
   /** Newest first. */
-  jobs(term: string, page: PageRequest): Promise<JobWithCrew[]>;
+  jobs(term: string, page: PageRequest): Promise<LoggedJob[]>;
   jobNames(term: string, limit: number): Promise<string[]>;
 }
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 
-import type { Departure } from '../../domain/lockMachine';
+import type { ClockReading } from '../../domain/lockMachine';
 import type { Device } from '../../domain/ports/device';
 import { createScheduler } from '../createScheduler';
 
@@ -33,7 +33,7 @@ export function systemParts(): SystemParts {
     departures: {
       save: (departure) => AsyncStorage.setItem(DEPARTURE_KEY, JSON.stringify(departure)),
       load: async () =>
-        JSON.parse((await AsyncStorage.getItem(DEPARTURE_KEY)) ?? 'null') as Departure | null,
+        JSON.parse((await AsyncStorage.getItem(DEPARTURE_KEY)) ?? 'null') as ClockReading | null,
     },
   };
 }

@@ -2,7 +2,7 @@ import { fieldsOf, oneNumber } from './tables';
 import type { Totals } from '../../domain/figures';
 import type { SqlDriver, SqlValue } from '../../domain/ports/database';
 import type { LedgerRepository } from '../../domain/ports/repositories';
-import type { JobWithCrew, Participant } from '../../domain/records';
+import type { LoggedJob, Participant } from '../../domain/records';
 
 const JOBS_WITH_CREW = `
   SELECT position, ${fieldsOf('jobs')}, (
@@ -20,8 +20,8 @@ export async function selectJobs(
   driver: SqlDriver,
   clauses: string,
   values: SqlValue[],
-): Promise<JobWithCrew[]> {
-  const rows = await driver.all<Omit<JobWithCrew, 'crew'> & { crew: string }>(
+): Promise<LoggedJob[]> {
+  const rows = await driver.all<Omit<LoggedJob, 'crew'> & { crew: string }>(
     `${JOBS_WITH_CREW} ${clauses}`,
     values,
   );
@@ -29,7 +29,7 @@ export async function selectJobs(
 }
 
 export function ledgerRepository(driver: SqlDriver): LedgerRepository {
-  const oneJob = async (clauses: string, value: string): Promise<JobWithCrew | null> =>
+  const oneJob = async (clauses: string, value: string): Promise<LoggedJob | null> =>
     (await selectJobs(driver, `${clauses} LIMIT 1`, [value]))[0] ?? null;
 
   return {

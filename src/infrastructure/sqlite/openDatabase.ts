@@ -2,10 +2,10 @@ import { createRepositories } from './createRepositories';
 import { MIGRATIONS } from './migrations';
 import { oneNumber } from './tables';
 import { inTransaction } from './transaction';
-import { createCell } from '../../domain/cell';
 import { Refusal } from '../../domain/errors';
 import type { Database, SqlDriver, Work } from '../../domain/ports/database';
-import { createQueue, type Queue } from '../../domain/queue';
+import { createCell } from '../../domain/utils/cell';
+import { createQueue, type Queue } from '../../domain/utils/queue';
 
 export class NewerDatabase extends Error {}
 

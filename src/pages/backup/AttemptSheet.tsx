@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { AttemptNotice } from '../../components/AttemptNotice';
-import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { Button } from '../../components/buttons/Button';
+import { AttemptNotice } from '../../components/notices/AttemptNotice';
+import { Sheet } from '../../components/sheets/Sheet';
 import type { Action } from '../../hooks/useAction';
 import { useLockout } from '../../hooks/useLockout';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '../../components/Card';
-import { Figures } from '../../components/Figures';
+import { Card } from '../../components/cards/Card';
+import { Figures } from '../../components/cards/Figures';
 import type { Counts } from '../../domain/backupFormat';
 import { groupDigits } from '../../domain/text';
 import { surfaces } from '../../theme/surfaces';

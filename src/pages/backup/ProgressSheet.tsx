@@ -2,8 +2,8 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { Button } from '../../components/buttons/Button';
+import { Sheet } from '../../components/sheets/Sheet';
 import { colors, radii } from '../../theme/tokens';
 
 interface Props {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { AttemptSheet } from './AttemptSheet';
 import type { ProofRequest } from './useBackupStart';
-import { PasswordField } from '../../components/PasswordField';
+import { PasswordField } from '../../components/fields/PasswordField';
 import { passwordRules } from '../../domain/formRules';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
 import { AttemptSheet } from './AttemptSheet';
-import { Button } from '../../components/Button';
-import { NewPasswordFields } from '../../components/NewPasswordFields';
-import { PhoneField } from '../../components/PhoneField';
-import { Sheet } from '../../components/Sheet';
+import { Button } from '../../components/buttons/Button';
+import { NewPasswordFields } from '../../components/fields/NewPasswordFields';
+import { PhoneField } from '../../components/fields/PhoneField';
+import { Sheet } from '../../components/sheets/Sheet';
 import { passwordResetRules } from '../../domain/formRules';
-import { confirmChange } from '../../feedback/toast';
+import { showToast } from '../../feedback/toast';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 
@@ -24,7 +24,7 @@ export function RestoredSheet({ offersNewPassword, onDone }: Props): ReactElemen
   const reset = (): void =>
     form.submit(async () => {
       await owner.resetPasswordAfterRestore(values);
-      confirmChange('Password changed');
+      showToast('Password changed');
       onDone();
     });
 

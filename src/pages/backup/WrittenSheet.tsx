@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { CountsCard } from './CountsCard';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
+import { Button } from '../../components/buttons/Button';
+import { Notice } from '../../components/notices/Notice';
+import { Sheet } from '../../components/sheets/Sheet';
 import { formatInstant } from '../../domain/dates';
 import { countOf } from '../../domain/text';
 import { useAction } from '../../hooks/useAction';

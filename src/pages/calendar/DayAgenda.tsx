@@ -1,10 +1,10 @@
 import { useCallback, type ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
-import { InfoCard } from '../../components/InfoCard';
-import { JobRow } from '../../components/JobRow';
-import { ListRow } from '../../components/ListRow';
-import { ReadFailure } from '../../components/ReadFailure';
+import { InfoCard } from '../../components/cards/InfoCard';
+import { ReadFailure } from '../../components/notices/ReadFailure';
+import { JobRow } from '../../components/rows/JobRow';
+import { ListRow } from '../../components/rows/ListRow';
 import { formatDate, monthOf } from '../../domain/dates';
 import type { JobSlot, WorkDate } from '../../domain/records';
 import { countOf } from '../../domain/text';

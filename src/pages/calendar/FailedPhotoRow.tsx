@@ -1,6 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/rows/ListRow';
 import { formatDate } from '../../domain/dates';
 import type { JobSlot } from '../../domain/records';
 import { usePhotoQuery } from '../../hooks/usePhotoQuery';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Tappable } from '../../components/buttons/Tappable';
 import { Icon, type IconName } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
 import { layout } from '../../theme/layout';
 import { colors, radii, sizes } from '../../theme/tokens';
 

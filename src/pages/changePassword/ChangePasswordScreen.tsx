@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { NewPasswordFields } from '../../components/NewPasswordFields';
-import { PasswordField } from '../../components/PasswordField';
-import { ProofFormScreen } from '../../components/ProofFormScreen';
+import { NewPasswordFields } from '../../components/fields/NewPasswordFields';
+import { PasswordField } from '../../components/fields/PasswordField';
+import { ProofFormScreen } from '../../components/frames/ProofFormScreen';
 import { passwordChangeRules } from '../../domain/formRules';
-import { confirmChange } from '../../feedback/toast';
+import { showToast } from '../../feedback/toast';
 import { useForm } from '../../hooks/useForm';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
@@ -17,7 +17,7 @@ export function ChangePasswordScreen(): ReactElement {
   const save = (): void =>
     form.submit(async () => {
       await owner.changePassword(values);
-      confirmChange('Password changed');
+      showToast('Password changed');
       goBack();
     });
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { PhotoPicking } from './usePhotoPicking';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
-import { TextLink } from '../../components/TextLink';
+import { Button } from '../../components/buttons/Button';
+import { TextLink } from '../../components/buttons/TextLink';
+import { Notice } from '../../components/notices/Notice';
+import { Sheet } from '../../components/sheets/Sheet';
 import { countOf } from '../../domain/text';
 import { layout } from '../../theme/layout';
 

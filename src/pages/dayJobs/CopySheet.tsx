@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import type { DaySheet, OpenSheet } from './dayTypes';
 import { IncomeChoice } from './IncomeChoice';
 import { DatePicker } from '../../components/calendar/DatePicker';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import type { Job, WorkDate } from '../../domain/records';
 import { countOf } from '../../domain/text';
-import { confirmChange } from '../../feedback/toast';
+import { showToast } from '../../feedback/toast';
 import { useServices } from '../../hooks/useServices';
 
 interface Props {
@@ -36,7 +36,7 @@ export function CopySheet({ job, sheet, openSheet }: Props): ReactElement {
       disabled={dates.length === 0}
       onConfirm={async () => {
         await jobs.copy(job.id, dates, withIncome);
-        confirmChange(`Copied to ${chosen}`);
+        showToast(`Copied to ${chosen}`);
       }}
       onClose={() => openSheet(null)}
     >

@@ -9,20 +9,20 @@ import { JobSheet } from './JobSheet';
 import { PhotoStrip } from './PhotoStrip';
 import { useJobForm } from './useJobForm';
 import { usePhotoPicking } from './usePhotoPicking';
-import { EditButtons } from '../../components/EditButtons';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { StepButtons } from '../../components/StepButtons';
+import { EditButtons } from '../../components/buttons/EditButtons';
+import { StepButtons } from '../../components/buttons/StepButtons';
+import { Screen } from '../../components/frames/Screen';
+import { ScreenHeader } from '../../components/frames/ScreenHeader';
+import { ListRow } from '../../components/rows/ListRow';
 import { crewNames } from '../../domain/crew';
 import { formatDate, stepDate } from '../../domain/dates';
 import { profitOf, totalsOf } from '../../domain/figures';
 import { formatWon } from '../../domain/money';
-import type { JobWithCrew, WorkDate } from '../../domain/records';
+import type { LoggedJob, WorkDate } from '../../domain/records';
 import { countOf } from '../../domain/text';
 import { useJobPhotos } from '../../hooks/useJobPhotos';
-import { useKept } from '../../hooks/useKept';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useRetainedState } from '../../hooks/useRetainedState';
 import type { ScreenProps } from '../../routes/routeParams';
 import type { DayView } from '../../services/jobs/LedgerService';
 
@@ -35,12 +35,12 @@ interface Props {
   show: ShowDay;
 }
 
-function daySummary(jobs: JobWithCrew[]): string | undefined {
+function daySummary(jobs: LoggedJob[]): string | undefined {
   if (jobs.length === 0) return undefined;
   return `${countOf(jobs.length, 'job')} · profit ${formatWon(profitOf(totalsOf(jobs)))}`;
 }
 
-function crewSummary(job: JobWithCrew | null): string {
+function crewSummary(job: LoggedJob | null): string {
   if (job === null) return 'Save the job first';
   if (job.crew.length === 0) return 'Add who worked and their pay';
   return `${crewNames(job.crew)} · ${formatWon(totalsOf([job]).labour)}`;
@@ -49,7 +49,7 @@ function crewSummary(job: JobWithCrew | null): string {
 export function DayEditor({ day, requestedDate, switching, show }: Props): ReactElement {
   const navigation = useNavigation<ScreenProps<'DayJobs'>['navigation']>();
   const jobId = day.slot.id;
-  const [sheet, openSheet] = useKept<DaySheet | null>('sheet', null);
+  const [sheet, openSheet] = useRetainedState<DaySheet | null>('sheet', null);
   const form = useJobForm(day, show);
   const { photos } = useJobPhotos(jobId);
   const picking = usePhotoPicking(day.slot, openSheet);

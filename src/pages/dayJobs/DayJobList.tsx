@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { OpenSheet, ShowDay } from './dayTypes';
 import { RepeatOffer } from './RepeatOffer';
-import { InfoCard } from '../../components/InfoCard';
-import { JobRow } from '../../components/JobRow';
-import { ListRow } from '../../components/ListRow';
+import { InfoCard } from '../../components/cards/InfoCard';
+import { JobRow } from '../../components/rows/JobRow';
+import { ListRow } from '../../components/rows/ListRow';
 import type { DayView } from '../../services/jobs/LedgerService';
 
 interface Props {

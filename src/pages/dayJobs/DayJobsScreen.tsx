@@ -3,7 +3,7 @@ import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
 
 import { DayEditor } from './DayEditor';
 import type { ShowDay } from './dayTypes';
-import { LoadingScreen } from '../../components/LoadingScreen';
+import { LoadingScreen } from '../../components/frames/LoadingScreen';
 import { formatDate } from '../../domain/dates';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Notice } from '../../components/Notice';
-import { TextLink } from '../../components/TextLink';
+import { TextLink } from '../../components/buttons/TextLink';
+import { Notice } from '../../components/notices/Notice';
 import { useServices } from '../../hooks/useServices';
 import type { ImportProgress } from '../../services/photos/PhotoImporter';
 import { layout } from '../../theme/layout';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Checkbox } from '../../components/Checkbox';
+import { Checkbox } from '../../components/fields/Checkbox';
 import { formatWon } from '../../domain/money';
 
 interface Props {

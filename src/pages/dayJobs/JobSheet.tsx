@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { CopySheet } from './CopySheet';
 import type { DaySheet, OpenSheet, ShowDay } from './dayTypes';
 import { MoveSheet } from './MoveSheet';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
-import { TextLink } from '../../components/TextLink';
+import { TextLink } from '../../components/buttons/TextLink';
+import { ListRow } from '../../components/rows/ListRow';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { Sheet } from '../../components/sheets/Sheet';
 import { countOf } from '../../domain/text';
-import { confirmChange } from '../../feedback/toast';
+import { showToast } from '../../feedback/toast';
 import { useServices } from '../../hooks/useServices';
 import type { DayView } from '../../services/jobs/LedgerService';
 
@@ -60,7 +60,7 @@ export function JobSheet({
         onConfirm={async () => {
           await jobs.remove(job.id);
           show(job.workDate);
-          confirmChange('Job deleted');
+          showToast('Job deleted');
         }}
         onClose={close}
       />

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import type { DaySheet, OpenSheet, ShowDay } from './dayTypes';
 import { DatePicker } from '../../components/calendar/DatePicker';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { formatDate } from '../../domain/dates';
 import type { Job } from '../../domain/records';
-import { confirmChange } from '../../feedback/toast';
+import { showToast } from '../../feedback/toast';
 import { useServices } from '../../hooks/useServices';
 
 interface Props {
@@ -29,7 +29,7 @@ export function MoveSheet({ job, sheet, openSheet, show }: Props): ReactElement 
       onConfirm={async () => {
         await jobs.move(job.id, target);
         show(target, job.id);
-        confirmChange(`Moved to ${formatDate(target, 'plain')}`);
+        showToast(`Moved to ${formatDate(target, 'plain')}`);
       }}
       onClose={() => openSheet(null)}
     >

@@ -1,7 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip } from '../../components/Chip';
+import { Chip } from '../../components/buttons/Chip';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';
 

@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import type { ShowDay } from './dayTypes';
 import { IncomeChoice } from './IncomeChoice';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/buttons/Button';
+import { Notice } from '../../components/notices/Notice';
 import { formatDate } from '../../domain/dates';
-import type { JobWithCrew, WorkDate } from '../../domain/records';
+import type { LoggedJob, WorkDate } from '../../domain/records';
 import { countOf } from '../../domain/text';
-import { confirmChange } from '../../feedback/toast';
+import { showToast } from '../../feedback/toast';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { layout } from '../../theme/layout';
 
 interface Props {
-  job: JobWithCrew;
+  job: LoggedJob;
   date: WorkDate;
   show: ShowDay;
 }
@@ -28,7 +28,7 @@ export function RepeatOffer({ job, date, show }: Props): ReactElement {
   const repeat = (): void =>
     run(async () => {
       show(date, await jobs.repeat(job.id, date, withIncome));
-      confirmChange('Job repeated');
+      showToast('Job repeated');
     });
 
   return (

@@ -6,9 +6,9 @@ import { explain, type Failure } from '../../domain/errors';
 import { jobRules } from '../../domain/formRules';
 import { differsFrom, inputFor } from '../../domain/jobInput';
 import type { Job, JobInput } from '../../domain/records';
-import { confirmChange } from '../../feedback/toast';
+import { showToast } from '../../feedback/toast';
 import { useForm, type Form } from '../../hooks/useForm';
-import { useKept } from '../../hooks/useKept';
+import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServices } from '../../hooks/useServices';
 import type { DayView } from '../../services/jobs/LedgerService';
 
@@ -27,7 +27,10 @@ const DRAFT_NOT_KEPT = {
 
 export function useJobForm({ slot, selected, draft }: DayView, show: ShowDay): JobForm {
   const { jobs } = useServices();
-  const [typed, setTyped] = useKept<{ jobId: string; input: JobInput } | null>('typed', null);
+  const [typed, setTyped] = useRetainedState<{ jobId: string; input: JobInput } | null>(
+    'typed',
+    null,
+  );
   const [draftFailure, setDraftFailure] = useState<Failure | null>(null);
   const overwritten = useRef<Job | null>(null);
 
@@ -67,8 +70,8 @@ export function useJobForm({ slot, selected, draft }: DayView, show: ShowDay): J
     // A double tap's second save changes nothing, and must not take the Undo away.
     if (outcome.change === 'overwrote') overwritten.current = outcome.previous;
     const previous = overwritten.current;
-    if (previous) confirmChange('Job changed', () => undo(previous));
-    else confirmChange('Job saved');
+    if (previous) showToast('Job changed', () => undo(previous));
+    else showToast('Job saved');
     setDraftFailure(null);
     Keyboard.dismiss();
   };

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
-import { AttemptNotice } from '../../components/AttemptNotice';
-import { Button } from '../../components/Button';
-import { InfoCard } from '../../components/InfoCard';
-import { ListRow } from '../../components/ListRow';
-import { PhoneField } from '../../components/PhoneField';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { Button } from '../../components/buttons/Button';
+import { InfoCard } from '../../components/cards/InfoCard';
+import { PhoneField } from '../../components/fields/PhoneField';
+import { Screen } from '../../components/frames/Screen';
+import { ScreenHeader } from '../../components/frames/ScreenHeader';
+import { AttemptNotice } from '../../components/notices/AttemptNotice';
+import { ListRow } from '../../components/rows/ListRow';
 import { phoneRules } from '../../domain/formRules';
 import { useForm } from '../../hooks/useForm';
 import { useLockout } from '../../hooks/useLockout';

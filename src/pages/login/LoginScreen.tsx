@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useUnlock } from './useUnlock';
-import { AttemptNotice } from '../../components/AttemptNotice';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { EntryScreen } from '../../components/EntryScreen';
-import { PasswordField } from '../../components/PasswordField';
-import { TextLink } from '../../components/TextLink';
-import { Welcome } from '../../components/Welcome';
+import { Button } from '../../components/buttons/Button';
+import { TextLink } from '../../components/buttons/TextLink';
+import { Card } from '../../components/cards/Card';
+import { PasswordField } from '../../components/fields/PasswordField';
+import { EntryScreen } from '../../components/frames/EntryScreen';
+import { Welcome } from '../../components/frames/Welcome';
+import { AttemptNotice } from '../../components/notices/AttemptNotice';
 import { useLockout } from '../../hooks/useLockout';
 import type { ScreenProps } from '../../routes/routeParams';
 

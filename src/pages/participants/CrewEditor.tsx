@@ -2,24 +2,24 @@ import type { ReactElement } from 'react';
 
 import { PayCard } from './PayCard';
 import { usePayForm } from './usePayForm';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Figures, moneyFigures } from '../../components/Figures';
-import { InfoCard } from '../../components/InfoCard';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { TextLink } from '../../components/TextLink';
+import { Button } from '../../components/buttons/Button';
+import { TextLink } from '../../components/buttons/TextLink';
+import { Card } from '../../components/cards/Card';
+import { Figures, moneyFigures } from '../../components/cards/Figures';
+import { InfoCard } from '../../components/cards/InfoCard';
+import { Screen } from '../../components/frames/Screen';
+import { ScreenHeader } from '../../components/frames/ScreenHeader';
+import { ListRow } from '../../components/rows/ListRow';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { participantName } from '../../domain/crew';
 import { totalsOf } from '../../domain/figures';
 import { formatWon } from '../../domain/money';
-import type { JobWithCrew, Participant, Worker } from '../../domain/records';
-import { useKept } from '../../hooks/useKept';
+import type { LoggedJob, Participant, Worker } from '../../domain/records';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useRetainedState } from '../../hooks/useRetainedState';
 
 interface Props {
-  job: JobWithCrew;
+  job: LoggedJob;
   workers: Worker[];
   onOpenWorkers: () => void;
 }
@@ -27,7 +27,7 @@ interface Props {
 export function CrewEditor({ job, workers, onOpenWorkers }: Props): ReactElement {
   const form = usePayForm(job);
   const guard = useLeaveGuard(form.unsaved);
-  const [removing, setRemoving] = useKept<Participant | undefined>('removing', undefined);
+  const [removing, setRemoving] = useRetainedState<Participant | undefined>('removing', undefined);
 
   const removal = removing && (
     <ConfirmSheet

@@ -1,7 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 
 import { CrewEditor } from './CrewEditor';
-import { LoadingScreen } from '../../components/LoadingScreen';
+import { LoadingScreen } from '../../components/frames/LoadingScreen';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../routes/routeParams';

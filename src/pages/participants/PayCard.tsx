@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import type { PayForm } from './usePayForm';
 import { WorkerDropdown } from './WorkerDropdown';
-import { Card } from '../../components/Card';
-import { EditButtons } from '../../components/EditButtons';
-import { FieldPair } from '../../components/FieldPair';
-import { MoneyField } from '../../components/MoneyField';
-import { Notice } from '../../components/Notice';
+import { EditButtons } from '../../components/buttons/EditButtons';
+import { Card } from '../../components/cards/Card';
+import { FieldPair } from '../../components/fields/FieldPair';
+import { MoneyField } from '../../components/fields/MoneyField';
+import { Notice } from '../../components/notices/Notice';
 import { alreadyOnJob, participantName } from '../../domain/crew';
 import type { Worker } from '../../domain/records';
 

@@ -3,8 +3,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { AppText } from '../../components/AppText';
-import { ChoiceField } from '../../components/ChoiceField';
-import { Tappable } from '../../components/Tappable';
+import { Tappable } from '../../components/buttons/Tappable';
+import { ChoiceField } from '../../components/fields/ChoiceField';
 import type { Worker } from '../../domain/records';
 import { usePresence } from '../../hooks/usePresence';
 import { colors, radii, sizes } from '../../theme/tokens';

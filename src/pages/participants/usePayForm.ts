@@ -2,10 +2,10 @@ import { useMemo, useState } from 'react';
 
 import { payRules } from '../../domain/formRules';
 import { parseWon, wonAsInput } from '../../domain/money';
-import type { JobWithCrew, Participant } from '../../domain/records';
+import type { LoggedJob, Participant } from '../../domain/records';
 import { haptics } from '../../feedback/haptics';
 import { useForm, type Form } from '../../hooks/useForm';
-import { useKept } from '../../hooks/useKept';
+import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServices } from '../../hooks/useServices';
 
 interface Entry {
@@ -29,9 +29,9 @@ export interface PayForm extends Form<'laborCost'>, Entry {
 
 const EMPTY: Entry = { workerId: null, participantId: null, laborCost: '', chosenAgain: false };
 
-export function usePayForm(job: JobWithCrew): PayForm {
+export function usePayForm(job: LoggedJob): PayForm {
   const { crew } = useServices();
-  const [entry, setEntry] = useKept('entry', EMPTY);
+  const [entry, setEntry] = useRetainedState('entry', EMPTY);
   const [workerError, setWorkerError] = useState<string>();
   const values = useMemo(() => ({ laborCost: entry.laborCost }), [entry.laborCost]);
   const form = useForm(payRules, values, (typed) => setEntry({ ...entry, ...typed }));

@@ -4,18 +4,18 @@ import { View } from 'react-native';
 
 import { PhotoPager } from './PhotoPager';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
-import { ReadFailure } from '../../components/ReadFailure';
-import { Screen } from '../../components/Screen';
-import { StepButtons } from '../../components/StepButtons';
+import { Button } from '../../components/buttons/Button';
+import { IconButton } from '../../components/buttons/IconButton';
+import { StepButtons } from '../../components/buttons/StepButtons';
+import { Screen } from '../../components/frames/Screen';
+import { Notice } from '../../components/notices/Notice';
+import { ReadFailure } from '../../components/notices/ReadFailure';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { formatInstant } from '../../domain/dates';
 import { useAction } from '../../hooks/useAction';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useJobPhotos } from '../../hooks/useJobPhotos';
-import { useKept } from '../../hooks/useKept';
+import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../routes/routeParams';
 import { layout } from '../../theme/layout';
@@ -27,7 +27,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   const query = useJobPhotos(route.params.jobId);
   const sharing = useAction();
   const goBack = useGoBack();
-  const [deleting, setDeleting] = useKept<string | null>('deleting', null);
+  const [deleting, setDeleting] = useRetainedState<string | null>('deleting', null);
   // The pager keeps its own position, so a step by button starts a new one.
   const [steps, countStep] = useReducer((count: number) => count + 1, 0);
 

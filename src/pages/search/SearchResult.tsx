@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { JobRow } from '../../components/JobRow';
+import { JobRow } from '../../components/rows/JobRow';
 import { crewNames } from '../../domain/crew';
 import { formatDate } from '../../domain/dates';
 import { excerptAround } from '../../domain/highlight';
-import type { JobWithCrew } from '../../domain/records';
+import type { LoggedJob } from '../../domain/records';
 import { colors } from '../../theme/tokens';
 import { fonts } from '../../theme/typography';
 
@@ -26,7 +26,7 @@ function highlighted(text: string, term: string, lead: number): ReactElement | u
 }
 
 interface Props {
-  job: JobWithCrew;
+  job: LoggedJob;
   term: string;
   onPress: () => void;
 }

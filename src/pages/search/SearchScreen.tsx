@@ -3,24 +3,24 @@ import { View } from 'react-native';
 
 import { SearchResult } from './SearchResult';
 import { AppText } from '../../components/AppText';
-import { Field } from '../../components/Field';
+import { IconButton } from '../../components/buttons/IconButton';
+import { InfoCard } from '../../components/cards/InfoCard';
+import { Field } from '../../components/fields/Field';
+import { Screen } from '../../components/frames/Screen';
+import { ScreenHeader } from '../../components/frames/ScreenHeader';
 import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { InfoCard } from '../../components/InfoCard';
-import { ReadFailure } from '../../components/ReadFailure';
-import { RowList } from '../../components/RowList';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { ReadFailure } from '../../components/notices/ReadFailure';
+import { RowList } from '../../components/rows/RowList';
 import { cleanLine, countOf } from '../../domain/text';
 import { useJobPages } from '../../hooks/useJobPages';
-import { useKept } from '../../hooks/useKept';
+import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../routes/routeParams';
 import { layout } from '../../theme/layout';
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
   const { ledger } = useServices();
-  const [typed, setTyped] = useKept('typed', '');
+  const [typed, setTyped] = useRetainedState('typed', '');
   const term = cleanLine(typed);
   const pages = useJobPages(useCallback((page) => ledger.search(term, page), [ledger, term]));
   // The last results stay until the next arrive, so the list does not blink at each letter.

@@ -1,16 +1,16 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
-import { LoadingScreen } from '../../components/LoadingScreen';
-import { NameField } from '../../components/NameField';
-import { PasswordField } from '../../components/PasswordField';
-import { PhoneField } from '../../components/PhoneField';
-import { ProofFormScreen } from '../../components/ProofFormScreen';
+import { NameField } from '../../components/fields/NameField';
+import { PasswordField } from '../../components/fields/PasswordField';
+import { PhoneField } from '../../components/fields/PhoneField';
+import { LoadingScreen } from '../../components/frames/LoadingScreen';
+import { ProofFormScreen } from '../../components/frames/ProofFormScreen';
 import { ownerEditRules } from '../../domain/formRules';
-import { confirmChange } from '../../feedback/toast';
+import { showToast } from '../../feedback/toast';
 import { useForm } from '../../hooks/useForm';
-import { useKept } from '../../hooks/useKept';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServices } from '../../hooks/useServices';
 import type { OwnerDetails } from '../../services/lock/OwnerService';
 
@@ -18,7 +18,7 @@ const TITLE = 'Your details';
 
 function OwnerForm({ saved }: { saved: OwnerDetails }): ReactElement {
   const { owner } = useServices();
-  const [details, setDetails] = useKept('details', saved);
+  const [details, setDetails] = useRetainedState('details', saved);
   const [password, setPassword] = useState('');
   const values = useMemo(() => ({ ...details, current: password }), [details, password]);
   const form = useForm(ownerEditRules, values, ({ current, ...typed }) => {
@@ -29,7 +29,7 @@ function OwnerForm({ saved }: { saved: OwnerDetails }): ReactElement {
   const save = (): void =>
     form.submit(async () => {
       await owner.edit(values);
-      confirmChange('Details saved');
+      showToast('Details saved');
       guard.leave();
     });
 

@@ -1,8 +1,8 @@
 import { useCallback, type ReactElement } from 'react';
 
-import { Card } from '../../components/Card';
-import { Checkbox } from '../../components/Checkbox';
-import { Notice } from '../../components/Notice';
+import { Card } from '../../components/cards/Card';
+import { Checkbox } from '../../components/fields/Checkbox';
+import { Notice } from '../../components/notices/Notice';
 import { useAction } from '../../hooks/useAction';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { ScreenshotSetting } from './ScreenshotSetting';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { ListRow } from '../../components/ListRow';
-import { ReadFailure } from '../../components/ReadFailure';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { Button } from '../../components/buttons/Button';
+import { Screen } from '../../components/frames/Screen';
+import { ScreenHeader } from '../../components/frames/ScreenHeader';
+import { ReadFailure } from '../../components/notices/ReadFailure';
+import { ListRow } from '../../components/rows/ListRow';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../routes/routeParams';

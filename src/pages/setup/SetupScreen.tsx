@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { useSetupForm } from './useSetupForm';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { EntryScreen } from '../../components/EntryScreen';
-import { NameField } from '../../components/NameField';
-import { Notice } from '../../components/Notice';
-import { PasswordField } from '../../components/PasswordField';
-import { PhoneField } from '../../components/PhoneField';
-import { Welcome } from '../../components/Welcome';
+import { Button } from '../../components/buttons/Button';
+import { Card } from '../../components/cards/Card';
+import { NameField } from '../../components/fields/NameField';
+import { PasswordField } from '../../components/fields/PasswordField';
+import { PhoneField } from '../../components/fields/PhoneField';
+import { EntryScreen } from '../../components/frames/EntryScreen';
+import { Welcome } from '../../components/frames/Welcome';
+import { Notice } from '../../components/notices/Notice';
 
 export function SetupScreen(): ReactElement {
   const form = useSetupForm();

@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 
 import { PeriodSummary } from './PeriodSummary';
 import { useStatistics } from './useStatistics';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/buttons/Button';
+import { TextLink } from '../../components/buttons/TextLink';
 import { DatePicker } from '../../components/calendar/DatePicker';
-import { JobRow } from '../../components/JobRow';
-import { Notice } from '../../components/Notice';
-import { RowList } from '../../components/RowList';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { Sheet } from '../../components/Sheet';
-import { TextLink } from '../../components/TextLink';
+import { Screen } from '../../components/frames/Screen';
+import { ScreenHeader } from '../../components/frames/ScreenHeader';
+import { Notice } from '../../components/notices/Notice';
+import { JobRow } from '../../components/rows/JobRow';
+import { RowList } from '../../components/rows/RowList';
+import { Sheet } from '../../components/sheets/Sheet';
 import { crewNames } from '../../domain/crew';
 import { formatDate } from '../../domain/dates';
 import type { Period } from '../../domain/period';
 import { useAction } from '../../hooks/useAction';
-import { useKept } from '../../hooks/useKept';
+import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../routes/routeParams';
 
@@ -26,7 +26,7 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>): Rea
   const statistics = useStatistics();
   const { period, pages } = statistics;
   const printing = useAction();
-  const [end, pickEnd] = useKept<keyof Period | null>('picking', null);
+  const [end, pickEnd] = useRetainedState<keyof Period | null>('picking', null);
 
   return (
     <Screen

@@ -4,8 +4,8 @@ import { monthOf } from '../../domain/dates';
 import type { Totals } from '../../domain/figures';
 import { periodProblem, wholeMonth, type Period } from '../../domain/period';
 import { useJobPages, type JobPages } from '../../hooks/useJobPages';
-import { useKept } from '../../hooks/useKept';
 import { useLiveQuery, type QueryStatus } from '../../hooks/useLiveQuery';
+import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 
@@ -24,7 +24,7 @@ export interface Statistics {
 export function useStatistics(): Statistics {
   const { statistics } = useServices();
   const thisMonth = wholeMonth(monthOf(useToday()));
-  const [{ period, queried }, setRequest] = useKept('request', {
+  const [{ period, queried }, setRequest] = useRetainedState('request', {
     period: thisMonth,
     queried: false,
   });

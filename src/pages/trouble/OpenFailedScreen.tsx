@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { TroubleScreen } from './TroubleScreen';
-import { Button } from '../../components/Button';
-import { InfoCard } from '../../components/InfoCard';
+import { Button } from '../../components/buttons/Button';
+import { InfoCard } from '../../components/cards/InfoCard';
 import { useAction } from '../../hooks/useAction';
 import type { Launcher, OpenProblem } from '../../services/launch';
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { Welcome } from '../../components/Welcome';
+import { Button } from '../../components/buttons/Button';
+import { Screen } from '../../components/frames/Screen';
+import { Welcome } from '../../components/frames/Welcome';
 
 interface Props {
   title: string;

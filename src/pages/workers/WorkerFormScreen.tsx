@@ -1,21 +1,21 @@
 import { useCallback, type ReactElement } from 'react';
 
-import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { EditButtons } from '../../components/EditButtons';
-import { Field } from '../../components/Field';
+import { EditButtons } from '../../components/buttons/EditButtons';
+import { Card } from '../../components/cards/Card';
+import { Field } from '../../components/fields/Field';
+import { NameField } from '../../components/fields/NameField';
+import { LoadingScreen } from '../../components/frames/LoadingScreen';
+import { Screen } from '../../components/frames/Screen';
+import { ScreenHeader } from '../../components/frames/ScreenHeader';
 import { Icon } from '../../components/Icon';
-import { LoadingScreen } from '../../components/LoadingScreen';
-import { NameField } from '../../components/NameField';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { LIMITS, workerRules } from '../../domain/formRules';
 import { countOf } from '../../domain/text';
-import { confirmChange } from '../../feedback/toast';
+import { showToast } from '../../feedback/toast';
 import { useForm } from '../../hooks/useForm';
-import { useKept } from '../../hooks/useKept';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../routes/routeParams';
 import type { WorkerView } from '../../services/WorkerService';
@@ -23,13 +23,13 @@ import type { WorkerView } from '../../services/WorkerService';
 function WorkerForm({ id, worker, jobCount }: WorkerView & { id: string }): ReactElement {
   const { workers } = useServices();
   const saved = { name: worker?.name ?? '', contact: worker?.contact ?? '' };
-  const [values, setValues] = useKept('values', saved);
-  const [deleting, setDeleting] = useKept('deleting', false);
+  const [values, setValues] = useRetainedState('values', saved);
+  const [deleting, setDeleting] = useRetainedState('deleting', false);
   const form = useForm(workerRules, values, setValues);
   const guard = useLeaveGuard(values.name !== saved.name || values.contact !== saved.contact);
 
   const finish = (message: string): void => {
-    confirmChange(message);
+    showToast(message);
     guard.leave();
   };
   const save = (): void =>

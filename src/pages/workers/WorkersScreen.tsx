@@ -1,6 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 
-import { CollectionScreen } from '../../components/CollectionScreen';
+import { CollectionScreen } from '../../components/frames/CollectionScreen';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../routes/routeParams';
 

@@ -1,8 +1,7 @@
-import { createCell } from '../../domain/cell';
-import { explain, tidyUp } from '../../domain/errors';
+import { explain, bestEffort } from '../../domain/errors';
 import type { PickedFile } from '../../domain/ports/files';
+import { createCell } from '../../domain/utils/cell';
 import type { Context } from '../context';
-import type { LockService, Proof } from '../lock/LockService';
 import type { PhotoImporter } from '../photos/PhotoImporter';
 import type { Sweeper } from '../Sweeper';
 import type { BackupSummary } from './BackupChecker';
@@ -10,6 +9,7 @@ import type { BackupAction, BackupStep } from './backupSteps';
 import type { Progress } from './progress';
 import { Restore } from './Restore';
 import { writeBackup } from './writeBackup';
+import type { LockService, Proof } from '../lock/LockService';
 
 class Cancelled extends Error {}
 
@@ -24,8 +24,8 @@ const FAILURES = {
  */
 export class BackupService {
   private readonly current = createCell<BackupStep | null>(null);
-  /** The visit in which the owner started the work. */
-  private visit = 0;
+  /** The session in which the owner started the work. */
+  private sessionId = 0;
   private cancelled = false;
   private running: Promise<void> = Promise.resolve();
   private stopWaiting: (() => void) | undefined;
@@ -38,7 +38,7 @@ export class BackupService {
   ) {
     lock.state.subscribe(() => {
       const step = this.current.get();
-      const offerEnded = step?.kind === 'restored' && !lock.isStillHere(this.visit);
+      const offerEnded = step?.kind === 'restored' && !lock.isStillHere(this.sessionId);
       // Setting the same step again makes the screen ask whether it may still see it.
       this.current.set(offerEnded ? { kind: 'restored', offersNewPassword: false } : step);
     });
@@ -47,8 +47,8 @@ export class BackupService {
   readonly subscribe = (listener: () => void): (() => void) => this.current.subscribe(listener);
 
   readonly step = (): BackupStep | null => {
-    const { phase, visit } = this.lock.state.get();
-    return phase === 'open' || visit === this.visit ? this.current.get() : null;
+    const { phase, sessionId } = this.lock.state.get();
+    return phase === 'open' || sessionId === this.sessionId ? this.current.get() : null;
   };
 
   get canSaveToFolder(): boolean {
@@ -65,23 +65,23 @@ export class BackupService {
 
   /** Resolves once the work is under way. `step` follows it from there. */
   async start(action: BackupAction, secret = ''): Promise<void> {
-    const { visit } = this.lock.state.get();
+    const { sessionId } = this.lock.state.get();
     const proof = await this.proofFor(action);
     if (proof !== null) await this.lock.prove(proof, secret);
 
     const kind = this.current.get()?.kind;
     if (action === 'restore' && (kind === 'checking' || kind === 'checked')) {
-      this.visit = visit;
+      this.sessionId = sessionId;
       return this.current.set(this.current.get());
     }
     await this.dismiss();
     const picked = action === 'restore' ? await this.context.exchange.pick() : undefined;
     if (picked === null || this.current.get() !== null) return;
 
-    this.visit = visit;
+    this.sessionId = sessionId;
     this.cancelled = false;
     this.current.set({ kind: picked ? 'checking' : 'writing', percent: 0 });
-    this.running = tidyUp(this.sweeper.sweep())
+    this.running = bestEffort(this.sweeper.sweep())
       .then(() => (picked ? this.restore(picked) : this.backUp()))
       .catch((error: unknown) => {
         if (error instanceof Cancelled) return;
@@ -124,7 +124,7 @@ export class BackupService {
     );
     this.current.set({ kind: 'written', file });
     // The sheet has its own Share button, which reports a failure.
-    if (this.lock.isStillHere(this.visit) && !this.cancelled) void tidyUp(this.share());
+    if (this.lock.isStillHere(this.sessionId) && !this.cancelled) void bestEffort(this.share());
   }
 
   private async restore(picked: PickedFile): Promise<void> {
@@ -140,12 +140,12 @@ export class BackupService {
       }
     });
 
-    const offersNewPassword = this.lock.isStillHere(this.visit);
+    const offersNewPassword = this.lock.isStillHere(this.sessionId);
     this.lock.logReplaced('backup');
-    this.visit = this.lock.state.get().visit;
+    this.sessionId = this.lock.state.get().sessionId;
     this.current.set({ kind: 'restored', offersNewPassword });
     await this.importer.abandon();
-    await tidyUp(this.sweeper.sweep());
+    await bestEffort(this.sweeper.sweep());
   }
 
   private async waitForConsent({ createdAt, counts }: BackupSummary): Promise<void> {

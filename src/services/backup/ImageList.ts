@@ -1,4 +1,4 @@
-import { tidyUp } from '../../domain/errors';
+import { bestEffort } from '../../domain/errors';
 import type { Folder, TextWriter } from '../../domain/ports/files';
 import type { Photo } from '../../domain/records';
 import { UNFINISHED_FOLDER } from '../../domain/storageLayout';
@@ -44,7 +44,7 @@ export class ImageList {
   }
 
   async discard(): Promise<void> {
-    await tidyUp(this.closeWriter());
+    await bestEffort(this.closeWriter());
     await this.cache.remove(this.path);
   }
 

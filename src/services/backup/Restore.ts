@@ -1,4 +1,4 @@
-import { isStorageFull, Refusal, tidyUp } from '../../domain/errors';
+import { isStorageFull, Refusal, bestEffort } from '../../domain/errors';
 import type { ByteReader, PickedFile } from '../../domain/ports/files';
 import { photoFile, PHOTOS_FOLDER, UNFINISHED_FOLDER } from '../../domain/storageLayout';
 import type { Context } from '../context';
@@ -44,7 +44,7 @@ export class Restore {
       if (fault !== null) throw new InvalidBackup(fault);
       return summary;
     } finally {
-      await tidyUp(files.cache.remove(copy));
+      await bestEffort(files.cache.remove(copy));
     }
   }
 
@@ -60,8 +60,8 @@ export class Restore {
   }
 
   async discard(): Promise<void> {
-    await tidyUp(this.context.files.kept.remove(`${PHOTOS_FOLDER}/${this.photoSet}`));
-    await tidyUp(this.context.database.writeQuietly(({ staging }) => staging.discard()));
+    await bestEffort(this.context.files.kept.remove(`${PHOTOS_FOLDER}/${this.photoSet}`));
+    await bestEffort(this.context.database.writeQuietly(({ staging }) => staging.discard()));
   }
 
   private async read(reader: ByteReader, onBytes: Progress): Promise<BackupSummary> {

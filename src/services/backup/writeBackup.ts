@@ -5,7 +5,7 @@ import {
   LIST_NAMES,
   type Counts,
 } from '../../domain/backupFormat';
-import { tidyUp } from '../../domain/errors';
+import { bestEffort } from '../../domain/errors';
 import { JPEG_SIGNATURE, startsAsJpeg } from '../../domain/jpeg';
 import type { Folder, TextWriter } from '../../domain/ports/files';
 import type { Repositories } from '../../domain/ports/repositories';
@@ -117,6 +117,6 @@ export async function writeBackup(context: Context, progress: Progress): Promise
     );
     await writeImages(context, writer, images, progress);
     return contents;
-  }).finally(() => tidyUp(images.discard()));
+  }).finally(() => bestEffort(images.discard()));
   return { name, uri, ...result };
 }

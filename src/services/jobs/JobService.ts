@@ -1,10 +1,10 @@
 import { existingJob } from './existingJob';
 import { FIRST_YEAR, isWorkDate, LAST_YEAR } from '../../domain/dates';
-import { Refusal, tidyUp } from '../../domain/errors';
+import { Refusal, bestEffort } from '../../domain/errors';
 import { jobRules } from '../../domain/formRules';
 import { differsFrom } from '../../domain/jobInput';
 import type { Repositories } from '../../domain/ports/repositories';
-import type { Job, JobInput, JobSlot, JobWithCrew, Photo, WorkDate } from '../../domain/records';
+import type { Job, JobInput, JobSlot, LoggedJob, Photo, WorkDate } from '../../domain/records';
 import { accept } from '../../domain/validation';
 import { timestamp, type Context } from '../context';
 import type { PhotoImporter } from '../photos/PhotoImporter';
@@ -109,7 +109,7 @@ export class JobService {
 
   private async addCopy(
     { jobs, workers, participants }: Repositories,
-    source: JobWithCrew,
+    source: LoggedJob,
     workDate: WorkDate,
     withIncome: boolean,
   ): Promise<string> {
@@ -134,6 +134,6 @@ export class JobService {
 
   private async releasePhotos(jobId: string, photos: Photo[]): Promise<void> {
     await this.importer.abandon(jobId);
-    for (const photo of photos) await tidyUp(this.context.files.kept.remove(photo.file));
+    for (const photo of photos) await bestEffort(this.context.files.kept.remove(photo.file));
   }
 }

@@ -2,7 +2,7 @@ import type { Totals } from '../../domain/figures';
 import { LIMITS } from '../../domain/formRules';
 import { wholeMonth } from '../../domain/period';
 import type { PageRequest, Repositories } from '../../domain/ports/repositories';
-import type { JobDraft, JobSlot, JobWithCrew, Month, WorkDate } from '../../domain/records';
+import type { JobDraft, JobSlot, LoggedJob, Month, WorkDate } from '../../domain/records';
 import { characterCount, cleanLine } from '../../domain/text';
 import type { Context } from '../context';
 import { existingJob } from './existingJob';
@@ -15,7 +15,7 @@ export interface MonthView {
 
 export interface Agenda {
   date: WorkDate;
-  jobs: JobWithCrew[];
+  jobs: LoggedJob[];
   logIsEmpty: boolean;
   /** From any date: a draft makes no mark, so this is how a forgotten one is found. */
   unsaved: JobDraft | null;
@@ -23,14 +23,14 @@ export interface Agenda {
 
 export interface DayView {
   slot: JobSlot;
-  jobs: JobWithCrew[];
+  jobs: LoggedJob[];
   /** The job in the form. Null while the form holds a new one. */
-  selected: JobWithCrew | null;
+  selected: LoggedJob | null;
   draft: JobDraft | null;
   newJobDraft: JobDraft | null;
   editedJobIds: string[];
   /** The latest earlier job, when the date has none of its own. */
-  repeatable: JobWithCrew | null;
+  repeatable: LoggedJob | null;
 }
 
 const SUGGESTIONS = 4;
@@ -90,11 +90,11 @@ export class LedgerService {
       });
   }
 
-  job(id: string): Promise<JobWithCrew> {
+  job(id: string): Promise<LoggedJob> {
     return this.context.database.read(({ ledger }) => existingJob(ledger, id));
   }
 
-  async search(typed: string, page: PageRequest): Promise<JobWithCrew[]> {
+  async search(typed: string, page: PageRequest): Promise<LoggedJob[]> {
     const term = searchable(typed);
     return term === null ? [] : this.context.database.read(({ search }) => search.jobs(term, page));
   }

@@ -1,17 +1,18 @@
-import type { Cell } from '../../domain/cell';
 import { LockedOut, Refusal } from '../../domain/errors';
 import { phoneDigits } from '../../domain/fieldRules';
 import {
   nextLockState,
   NO_ATTEMPTS,
   triesLeft,
+  type ClockReading,
   type LockEvent,
   type LockState,
 } from '../../domain/lockMachine';
 import { isPasswordOf } from '../../domain/passwordHash';
-import { createQueue } from '../../domain/queue';
 import type { Profile } from '../../domain/records';
 import { countOf } from '../../domain/text';
+import type { Cell } from '../../domain/utils/cell';
+import { createQueue } from '../../domain/utils/queue';
 import type { Context } from '../context';
 
 export type Proof = 'password' | 'mobile number' | 'password or mobile number';
@@ -57,10 +58,10 @@ export class LockService {
     return this.inOrder(() => this.check(proof, secret));
   }
 
-  /** Whether the app is in front, with no relock since that visit began. */
-  isStillHere(visit: number): boolean {
+  /** Whether the app is in front, with no relock since that session began. */
+  isStillHere(sessionId: number): boolean {
     const now = this.state.get();
-    return now.visit === visit && now.absences === 0;
+    return now.sessionId === sessionId && now.absences === 0;
   }
 
   lockNow(): void {
@@ -74,17 +75,17 @@ export class LockService {
 
   /** Covers the app in the background and judges each return. Gives the way to stop. */
   watchPresence(): () => void {
-    const { presence, departures, clock } = this.context;
+    const { presence, departures } = this.context;
     let departureSaved: Promise<boolean> | null = null;
-    return presence.subscribe((place) => {
-      if (place === 'background' && departureSaved === null) {
-        const departure = { wall: clock.now(), monotonic: clock.monotonic() };
+    return presence.subscribe((appState) => {
+      if (appState === 'background' && departureSaved === null) {
+        const departure = this.readClocks();
         this.send({ type: 'left' });
         departureSaved = this.inOrder(() => departures.save(departure)).then(
           () => true,
           () => false,
         );
-      } else if (place === 'foreground' && departureSaved !== null) {
+      } else if (appState === 'foreground' && departureSaved !== null) {
         const saved = departureSaved;
         departureSaved = null;
         void this.inOrder(async () => {
@@ -119,13 +120,18 @@ export class LockService {
   /** The attempts reach the disk before they reach the screen. */
   private async store(event: LockEvent): Promise<void> {
     const before = this.state.get();
-    const { attempts } = nextLockState(before, event, this.context.clock);
+    const { attempts } = nextLockState(before, event, this.readClocks());
     if (attempts === before.attempts) return;
     await this.context.database.writeQuietly(({ profile }) => profile.setAttempts(attempts));
     this.state.set({ ...this.state.get(), attempts });
   }
 
   private send(event: LockEvent): void {
-    this.state.set(nextLockState(this.state.get(), event, this.context.clock));
+    this.state.set(nextLockState(this.state.get(), event, this.readClocks()));
+  }
+
+  private readClocks(): ClockReading {
+    const { clock } = this.context;
+    return { wall: clock.now(), monotonic: clock.monotonic() };
   }
 }

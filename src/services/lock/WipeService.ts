@@ -1,5 +1,5 @@
 import type { LockService } from './LockService';
-import { tidyUp } from '../../domain/errors';
+import { bestEffort } from '../../domain/errors';
 import { phoneRules, type InputOf } from '../../domain/formRules';
 import {
   DAMAGED_FOLDER,
@@ -32,7 +32,7 @@ export class WipeService {
       await flags.set('wipeUnfinished', 'yes');
     });
     await this.importer.abandon();
-    await tidyUp(this.finish());
+    await bestEffort(this.finish());
     this.lock.logReplaced('nothing');
   }
 

@@ -1,15 +1,15 @@
-import { createCell } from '../../domain/cell';
-import { explain, isStorageFull, Refusal, tidyUp, type Failure } from '../../domain/errors';
+import { jobOrDraft } from './jobOrDraft';
+import { explain, isStorageFull, Refusal, bestEffort, type Failure } from '../../domain/errors';
 import { isCutOffJpeg } from '../../domain/jpeg';
 import { JOB_IS_FULL, PHOTOS_PER_JOB, timeTaken } from '../../domain/photoRules';
 import type { PickedPhoto, ResizedPhoto } from '../../domain/ports/photos';
-import { createQueue } from '../../domain/queue';
 import type { PhotoImport } from '../../domain/records';
 import { ADDED_PHOTOS, photoFile } from '../../domain/storageLayout';
+import { createCell } from '../../domain/utils/cell';
+import { createQueue } from '../../domain/utils/queue';
 import { timestamp, type Context } from '../context';
 import { requireSpace } from '../requireSpace';
 import type { Sweeper } from '../Sweeper';
-import { jobOrDraft } from './jobOrDraft';
 
 export interface ImportProgress extends PhotoImport {
   /** Null while it waits or runs. */
@@ -46,7 +46,7 @@ export class PhotoImporter {
       resumes: 0,
     }));
     // If the note cannot be written, the imports still run and report their own failure.
-    await tidyUp(
+    await bestEffort(
       database.writeQuietly(async ({ photoImports, photos, flags }) => {
         // An earlier import whose own note failed is noted now, since the flag stood in for it.
         for (const item of [...this.imports.get(), ...added]) {
@@ -79,8 +79,10 @@ export class PhotoImporter {
     const item = this.find(importId);
     if (item === undefined) return;
     this.unlist([item]);
-    await tidyUp(this.context.database.writeQuietly((all) => all.photoImports.remove(importId)));
-    await tidyUp(this.context.photoPicker.discardCopy(item.sourceUri));
+    await bestEffort(
+      this.context.database.writeQuietly((all) => all.photoImports.remove(importId)),
+    );
+    await bestEffort(this.context.photoPicker.discardCopy(item.sourceUri));
   }
 
   /** Drops the imports of one job, or of all, and waits until none is writing. */
@@ -103,7 +105,7 @@ export class PhotoImporter {
     if (this.find(item.id) === undefined) return;
     try {
       await this.sweeper.keepAwayDuring(() => this.store(item));
-      await tidyUp(this.context.photoPicker.discardCopy(item.sourceUri));
+      await bestEffort(this.context.photoPicker.discardCopy(item.sourceUri));
       this.unlist([item]);
     } catch (error) {
       // The picker's copy stays: for a camera shot it is the only one, and Try again needs it.
@@ -130,7 +132,7 @@ export class PhotoImporter {
         return true;
       });
     } finally {
-      if (!attached) await tidyUp(files.kept.remove(file));
+      if (!attached) await bestEffort(files.kept.remove(file));
     }
   }
 

@@ -1,13 +1,13 @@
+import { jobOrDraft } from './jobOrDraft';
 import type { PhotoImporter } from './PhotoImporter';
 import type { PhotoService } from './PhotoService';
-import { Refusal, tidyUp } from '../../domain/errors';
+import { Refusal, bestEffort } from '../../domain/errors';
 import { inputFor } from '../../domain/jobInput';
 import { JOB_IS_FULL } from '../../domain/photoRules';
 import type { CameraAccess } from '../../domain/ports/photos';
-import { createQueue } from '../../domain/queue';
 import type { JobSlot } from '../../domain/records';
+import { createQueue } from '../../domain/utils/queue';
 import type { Context } from '../context';
-import { jobOrDraft } from './jobOrDraft';
 
 export type PickOutcome = 'picked' | 'cancelled' | 'denied' | 'blocked';
 
@@ -54,7 +54,8 @@ export class PhotoPickService {
     });
     await this.importer.idle();
     await this.inOrder(async () => {
-      if (this.importer.imports.get().length === 0) await tidyUp(photoPicker.discardAllCopies());
+      if (this.importer.imports.get().length === 0)
+        await bestEffort(photoPicker.discardAllCopies());
     });
   }
 

@@ -1,5 +1,5 @@
 import { jobOrDraft } from './jobOrDraft';
-import { tidyUp } from '../../domain/errors';
+import { bestEffort } from '../../domain/errors';
 import { PHOTOS_PER_JOB } from '../../domain/photoRules';
 import type { JobSlot, Photo } from '../../domain/records';
 import { timestamp, type Context } from '../context';
@@ -54,7 +54,7 @@ export class PhotoService {
       if (photo) await jobs.touch(photo.jobId, timestamp(this.context));
       return photo;
     });
-    if (removed) await tidyUp(this.context.files.kept.remove(removed.file));
+    if (removed) await bestEffort(this.context.files.kept.remove(removed.file));
   }
 
   share(uri: string): Promise<void> {

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Screen } from './Screen';
+import type { ScreenProps } from '../../routes/routeParams';
+import { layout } from '../../theme/layout';
+import { Button } from '../buttons/Button';
+
+/** Setup and Login both end with the way to a backup, since a reinstalled app opens on Setup. */
+export function EntryScreen({ children }: { children: ReactNode }): ReactElement {
+  const navigation = useNavigation<ScreenProps<'Entry'>['navigation']>();
+  return (
+    <Screen>
+      {children}
+      <View style={layout.spacer} />
+      <Button
+        label="Backup / Restore"
+        icon="backup"
+        tone="onPage"
+        onPress={() => navigation.navigate('Backup')}
+      />
+    </Screen>
+  );
+}
