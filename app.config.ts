@@ -21,6 +21,10 @@ const config: ExpoConfig = {
     buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Without it, Save Image in the share sheet closes the app.
+      NSPhotoLibraryAddUsageDescription: 'Bandal saves the field photos that you choose to keep.',
+    },
   },
   android: {
     package: APP_ID,
@@ -38,6 +42,8 @@ const config: ExpoConfig = {
   },
   web: { favicon: './assets/splash.png' },
   plugins: [
+    // A build made with Xcode 27 crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 120, backgroundColor: '#F2F2F7' },

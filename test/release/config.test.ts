@@ -23,8 +23,15 @@ function androidPermissions({ android }) {
     .sort();
 }
 
+const release = introspect('');
+
+test('an iPhone starts the app through the scene life cycle', () => {
+  expect(JSON.stringify(release.ios.infoPlist.UIApplicationSceneManifest)).toContain(
+    'EXExpoAppSceneDelegate',
+  );
+});
+
 test('a release has no network or microphone permission, and no system backup', () => {
-  const release = introspect('');
   expect(androidPermissions(release)).toEqual([
     'CAMERA',
     'DETECT_SCREEN_CAPTURE',
@@ -38,6 +45,7 @@ test('a release has no network or microphone permission, and no system backup', 
   );
   expect(Object.fromEntries(usages)).toEqual({
     NSCameraUsageDescription: expect.stringContaining('Bandal'),
+    NSPhotoLibraryAddUsageDescription: expect.stringContaining('Bandal'),
     NSPhotoLibraryUsageDescription: expect.stringContaining('Bandal'),
   });
 });

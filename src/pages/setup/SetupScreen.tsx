@@ -14,7 +14,7 @@ export function SetupScreen(): ReactElement {
   const form = useSetupForm();
   return (
     <EntryScreen>
-      <Welcome title="Set up your log" caption="Everything stays on this phone." />
+      <Welcome title="Set up your log" caption="Bandal sends nothing anywhere." />
       <Card>
         <NameField {...form.field('name')} {...form.next('password')} />
         <PasswordField
