@@ -53,6 +53,19 @@ const UNSAFE_TRANSACTIONS = ['withTransactionAsync', 'withExclusiveTransactionAs
   (property) => ({ property, message: 'Use the database queue.' }),
 );
 
+// Fabric flattens a view until it gets one of these, and then moves its children to a new parent.
+const UNFLATTENING =
+  /^(aria-hidden|aria-modal|accessible|accessibility(ElementsHidden|ViewIsModal)|importantForAccessibility|pointerEvents|onLayout)$/;
+const REPARENTING_VIEW = {
+  selector: [
+    'JSXOpeningElement:matches([name.name="View"], [name.property.name="View"])',
+    ':not(:has(> JSXAttribute[name.name="collapsable"][value.expression.value=false]))',
+    ` > JSXAttribute[name.name=${UNFLATTENING}][value.type="JSXExpressionContainer"]`,
+    ':not([value.expression.type=/^(Literal|ArrowFunctionExpression)$/])',
+  ].join(''),
+  message: 'Give a view whose prop can change collapsable={false}, or its children lose focus.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['.build', '.expo', 'android', 'ios']),
   expo,
@@ -85,6 +98,7 @@ module.exports = defineConfig([
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       'no-console': 'error',
+      'no-restricted-syntax': ['error', REPARENTING_VIEW],
       'no-restricted-properties': ['error', ...MISSING_FROM_HERMES, ...UNSAFE_TRANSACTIONS],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       // `async` without `await` turns a blocking native call's throw into a rejection.

@@ -19,7 +19,7 @@ export function AwayCover({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <>
-      <View style={layout.fill} aria-hidden={away}>
+      <View style={layout.fill} collapsable={false} aria-hidden={away}>
         {children}
       </View>
       {away && (

@@ -71,6 +71,7 @@ export function Field(props: FieldProps): ReactElement {
         </View>
       )}
       <View
+        collapsable={false}
         style={fill && styles.filling}
         onLayout={fill ? (event) => setHeight(event.nativeEvent.layout.height) : undefined}
       >

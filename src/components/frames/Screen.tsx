@@ -62,6 +62,7 @@ export function Screen({
     <View style={[styles.page, dark && styles.dark]}>
       {!dark && <Glow />}
       <View
+        collapsable={false}
         aria-hidden={Boolean(sheet)}
         style={[
           layout.fill,
