@@ -19,6 +19,7 @@ import {
 } from '../support/onScreen';
 import { MINUTE, ownedPhone } from '../support/runningApp';
 import { TestPhone } from '../support/TestPhone';
+import { version1Backup } from '../support/version1';
 
 const { password, phone: number } = TEST_LOGIN;
 
@@ -159,4 +160,14 @@ test('Create backup asks for the password while locked, and never says "saved" a
   sees('Backup file ready');
   expect(phone.shared).toHaveLength(1);
   expect(everythingMounted().join()).not.toMatch(/saved/i);
+});
+
+test('Back ends a sheet that mounted with the navigator, and does not pass it', async () => {
+  const phone = await openApp(new TestPhone());
+  phone.willPickFile(version1Backup());
+  await tap('Backup / Restore', 'Restore', 'Replace data');
+  sees('Restore complete');
+  await (Platform.OS === 'android' ? pressSystemBack() : tap('Done'));
+  await tap('Backup / Restore');
+  expect(screen.queryByText('Restore complete')).toBeNull();
 });

@@ -1,17 +1,9 @@
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  Animated,
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useMotion } from '../../hooks/useMotion';
 import { layout } from '../../theme/layout';
 import { colors, radii, sizes } from '../../theme/tokens';
@@ -58,15 +50,7 @@ export function Sheet({
     return () => clearTimeout(timer);
   }, []);
 
-  const onBack = useEffectEvent(() => {
-    onClose?.();
-    return true;
-  });
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => onBack());
-    return () => subscription.remove();
-  }, []);
+  useAndroidBack(onClose);
 
   return (
     <View style={styles.scrim} accessibilityViewIsModal onAccessibilityEscape={onClose}>
