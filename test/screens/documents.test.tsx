@@ -1,4 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { field, fill, openUnlocked, pressSystemBack, sees, settle, tap } from '../support/onScreen';
 import { ownedPhone } from '../support/runningApp';
@@ -54,4 +56,17 @@ test('a deleted document does not come back with a late save', async () => {
   await settle(700);
   expect(stored()).toHaveLength(0);
   sees('2 documents');
+});
+
+test('Done closes the keyboard, and is there only while it is open', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  expect(screen.queryByText('Done')).toBeNull();
+  await useKeyboardState.withImplementation(
+    (select) => select({ isVisible: true }),
+    async () => {
+      await fill({ Body: 'Primer' });
+      await tap('Done');
+    },
+  );
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });

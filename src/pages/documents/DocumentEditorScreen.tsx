@@ -1,7 +1,9 @@
 import { useCallback, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useAutosave } from './useAutosave';
+import { Chip } from '../../components/buttons/Chip';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Card } from '../../components/cards/Card';
 import { Field } from '../../components/fields/Field';
@@ -28,6 +30,8 @@ function Editor({ id, stored }: { id: string; stored: TextDocument | null }): Re
   const form = useForm(documentRules, typed, setTyped);
   const autosave = useAutosave(id, stored, typed);
   const guard = useLeaveGuard(autosave.unsaved, autosave.saveNow);
+  // The body fills the screen and takes the return key, so an iPhone has no other way to close it.
+  const keyboardIsOpen = useKeyboardState((keyboard) => keyboard.isVisible);
 
   const deletion = deleting && (
     <ConfirmSheet
@@ -48,6 +52,7 @@ function Editor({ id, stored }: { id: string; stored: TextDocument | null }): Re
           title="Document"
           caption={autosave.failure || !form.valid ? 'Not saved' : 'Saves as you type'}
         >
+          {keyboardIsOpen && <Chip label="Done" onPress={() => Keyboard.dismiss()} />}
           <IconButton label="Delete" icon="trash" ink="loss" onPress={() => setDeleting(true)} />
         </ScreenHeader>
       }
