@@ -180,3 +180,19 @@ test('today moves on at midnight and on return, and last night’s choice does n
   await unlock();
   expect(screen.getByTestId('day-2028-03-01')).toBeSelected();
 });
+
+test('while the next day loads, nothing is typed into, saved to or deleted from the last', async () => {
+  const phone = await onYesterdaysJob();
+  await fill({ Income: '1' });
+  const before = phone.sql('SELECT * FROM jobs');
+  const hold = holdAt(phone, 'all');
+  await tap('Next day');
+  expect(field('Job name')).toBeDisabled();
+  await tap('Delete');
+  expect(screen.queryByTestId('sheet')).toBeNull();
+  await tap('Add (Modify)');
+  hold.release();
+  await settle();
+  expect(phone.sql('SELECT * FROM jobs')).toEqual(before);
+  sees('Thu, Jan 14, 2027');
+});

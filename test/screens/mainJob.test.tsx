@@ -4,6 +4,7 @@ import { TEST_LOGIN } from '../../dev/testLogin';
 import { drawPhoto } from '../support/drawPhoto';
 import {
   button,
+  everythingMounted,
   field,
   fill,
   leaveApp,
@@ -94,4 +95,11 @@ test('two workers of one name show their contacts, and a deleted one can still b
   await fill({ 'Labour cost': '77' });
   await tap('Add (Modify)');
   sees('이하늘 (deleted)', '₩77');
+});
+
+test('the dropdown’s list, which would stay above the cover, closes in the background', async () => {
+  const phone = await openUnlocked(await ownedPhone({ jobs: 1 }));
+  await tap(/January 13,/, /Profit/, 'Workers on this job', 'Worker');
+  expect(everythingMounted()).toContain('Saved workers');
+  await leaveApp(phone, () => expect(everythingMounted()).not.toContain('Saved workers'));
 });
