@@ -5,15 +5,13 @@ import {
   LIST_NAMES,
   type Counts,
 } from '../../domain/backupFormat';
-import { bestEffort } from '../../domain/errors';
 import { JPEG_SIGNATURE, startsAsJpeg } from '../../domain/jpeg';
 import type { Folder, TextWriter } from '../../domain/ports/files';
 import type { Repositories } from '../../domain/ports/repositories';
-import type { Instant } from '../../domain/records';
+import type { Instant, Photo } from '../../domain/records';
 import { timestamp, type Context } from '../context';
 import { requireSpace } from '../requireSpace';
 import { writeExport } from '../writeExport';
-import { ImageList, type ListedImage } from './ImageList';
 import { SPACE_MARGIN, type Progress } from './progress';
 
 interface Contents {
@@ -27,6 +25,8 @@ export interface BackupFile extends Contents {
   name: string;
   uri: string;
 }
+
+type ListedImage = Pick<Photo, 'id' | 'file'>;
 
 const SHARE_FOR_RECORDS = 0.1;
 
@@ -44,21 +44,19 @@ async function writeRecords(
   context: Context,
   { archive, profile }: Repositories,
   writer: TextWriter,
-  images: ImageList,
+  images: ListedImage[],
   progress: Progress,
 ): Promise<Contents> {
   const missing = new Set<string>();
   let imageBytes = 0;
   await archive.eachPage('photos', async (photos) => {
-    const whole: ListedImage[] = [];
     for (const { id, file } of photos) {
       const size = await jpegSize(context.files.kept, file);
       if (size === 0) missing.add(id);
-      else whole.push({ id, file });
+      else images.push({ id, file });
       imageBytes += size;
       await progress(0);
     }
-    await images.addPage(whole);
   });
   const fileBytes = (imageBytes * 4) / 3 + (await archive.storedBytes());
   await requireSpace(context.files, fileBytes + SPACE_MARGIN);
@@ -92,16 +90,16 @@ async function writeRecords(
 async function writeImages(
   { files }: Context,
   writer: TextWriter,
-  images: ImageList,
+  images: ListedImage[],
   progress: Progress,
 ): Promise<void> {
   await writer.write(',"photos":[');
-  await images.each(async ({ id, file }, index) => {
+  for (const [index, { id, file }] of images.entries()) {
     await writer.write(`${index === 0 ? '' : ','}{"id":"${id}","base64":"`);
     await writer.write(await files.kept.readBase64(file));
     await writer.write('"}');
     await progress(SHARE_FOR_RECORDS + ((1 - SHARE_FOR_RECORDS) * index) / images.length);
-  });
+  }
   await writer.write(']}');
   await progress(1);
 }
@@ -109,7 +107,7 @@ async function writeImages(
 /** Streams the whole log into one JSON file, holding one page of records or one photo at a time. */
 export async function writeBackup(context: Context, progress: Progress): Promise<BackupFile> {
   const name = backupFileName(context.clock.now());
-  const images = new ImageList(context);
+  const images: ListedImage[] = [];
   const { uri, result } = await writeExport(context, name, async (writer) => {
     // Only the records hold the database, so that Unlock does not wait for the photos.
     const contents = await context.database.read((repositories) =>
@@ -117,6 +115,6 @@ export async function writeBackup(context: Context, progress: Progress): Promise
     );
     await writeImages(context, writer, images, progress);
     return contents;
-  }).finally(() => bestEffort(images.discard()));
+  });
   return { name, uri, ...result };
 }
