@@ -29,10 +29,22 @@ export function isStorageFull(error: unknown): boolean {
   return STORAGE_FULL.test(String(error));
 }
 
+let reporter: ((error: unknown) => void) | undefined;
+
+export function setErrorReporter(report: typeof reporter): void {
+  reporter = report;
+}
+
+/** Every caught error comes here. Those that the user is told about in full are not passed on. */
+export function reportError(error: unknown): void {
+  if (!(error instanceof Refusal)) reporter?.(error);
+}
+
 const NOT_SAVED: Failure = { message: 'That could not be saved', detail: 'Please try again.' };
 
 /** Words for any error. `otherwise` covers the ones that the user can do nothing specific about. */
 export function explain(error: unknown, otherwise: Failure = NOT_SAVED): Failure {
+  reportError(error);
   if (error instanceof Refusal) return error;
   if (isStorageFull(error)) {
     return { message: NOT_ENOUGH_STORAGE, detail: 'Free some space on this phone and try again.' };
@@ -42,5 +54,5 @@ export function explain(error: unknown, otherwise: Failure = NOT_SAVED): Failure
 
 /** For clean-up that the next sweep repeats: its failure must not undo or hide finished work. */
 export async function bestEffort(step: Promise<unknown>): Promise<void> {
-  await step.catch(() => undefined);
+  await step.catch(reportError);
 }

@@ -1,6 +1,7 @@
 import { useEffect, useReducer } from 'react';
 
 import { useServices } from './useServices';
+import { bestEffort } from '../domain/errors';
 import { secondsToWait } from '../domain/lockMachine';
 import { useLock } from '../redux/lockStore';
 
@@ -15,7 +16,7 @@ export function useLockout(): number {
   useEffect(() => {
     if (attempts.lockedUntil === null) return;
     // A tick that cannot be stored is repeated by the next one.
-    const tick = (): void => void lock.tick().then(redraw, redraw);
+    const tick = (): void => void bestEffort(lock.tick()).then(redraw);
     tick();
     const timer = setInterval(tick, TICK_MS);
     return () => clearInterval(timer);

@@ -1,8 +1,9 @@
-import { isStorageFull, bestEffort } from '../domain/errors';
+import { bestEffort, isStorageFull, reportError } from '../domain/errors';
 import type { LockState } from '../domain/lockMachine';
 import { isDamage, NewerDatabase, openDatabase } from './sqlite/openDatabase';
 import type { Device } from '../domain/ports/device';
 import { PHOTOS_FOLDER } from '../domain/storageLayout';
+import { technicalCause } from '../domain/technicalCause';
 import { createCell, type Cell } from '../domain/utils/cell';
 import { createQueue } from '../domain/utils/queue';
 import { createServices } from '../services/createServices';
@@ -21,6 +22,11 @@ export function createLauncher(device: Device, lockState: Cell<LockState>): Laun
   let connection: { close(): Promise<void> } | undefined;
   let stopWatching: (() => void) | undefined;
 
+  function fail(error: unknown): void {
+    reportError(error);
+    state.set({ status: 'failed', problem: problemOf(error), cause: technicalCause(error) });
+  }
+
   async function close(): Promise<void> {
     stopWatching?.();
     if (connection) await bestEffort(connection.close());
@@ -36,7 +42,7 @@ export function createLauncher(device: Device, lockState: Cell<LockState>): Laun
       connection = driver;
       const database = await openDatabase(driver, {
         hasPhotoFiles,
-        onDamage: () => state.set({ status: 'failed', problem: 'damaged' }),
+        onDamage: fail,
       });
       connection = database;
 
@@ -47,7 +53,7 @@ export function createLauncher(device: Device, lockState: Cell<LockState>): Laun
       state.set({ status: 'ready', services, startOnRestore: startOver });
     } catch (error) {
       await close();
-      state.set({ status: 'failed', problem: problemOf(error) });
+      fail(error);
     }
   }
 

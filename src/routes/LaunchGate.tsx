@@ -30,7 +30,7 @@ export function LaunchGate({ launcher }: { launcher: Launcher }): ReactElement |
 
   if (!ready) return null;
   if (launch.status === 'failed')
-    return <OpenFailedScreen problem={launch.problem} launcher={launcher} />;
+    return <OpenFailedScreen problem={launch.problem} cause={launch.cause} launcher={launcher} />;
   return (
     <ServicesContext value={launch.services}>
       <AwayCover>

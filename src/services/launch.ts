@@ -6,7 +6,7 @@ export type OpenProblem = 'damaged' | 'newer' | 'full' | 'unavailable';
 export type Launch =
   | { status: 'opening' }
   | { status: 'ready'; services: Services; startOnRestore: boolean }
-  | { status: 'failed'; problem: OpenProblem };
+  | { status: 'failed'; problem: OpenProblem; cause: string };
 
 /** Opens the log and supplies the services over it. */
 export interface Launcher {

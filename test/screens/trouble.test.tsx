@@ -2,9 +2,39 @@ import fs from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 
+import { setErrorReporter } from '../../src/domain/errors';
 import { openApp, openUnlocked, sees, tap, unlock } from '../support/onScreen';
 import { ownedPhone } from '../support/runningApp';
 import { version1Backup } from '../support/version1';
+
+let reported;
+beforeEach(() => {
+  reported = [];
+  setErrorReporter((error) => reported.push(error.message));
+});
+
+test('errors of a launch, a read, a save and a clean-up reach the reporter, and a refusal does not', async () => {
+  const phone = await ownedPhone({ jobs: 1, photos: 1 });
+  const failOnce = (step, message) => {
+    phone.beforeStep = (name) => {
+      if (name !== step) return;
+      phone.beforeStep = () => undefined;
+      throw new Error(message);
+    };
+  };
+  failOnce('exec', 'launch');
+  await openApp(phone);
+  await tap('Try again');
+  await unlock('wrong');
+  await unlock();
+  failOnce('all', 'read');
+  await tap('Workers', 'Back', /January 13,/, /Profit/);
+  failOnce('run', 'save');
+  await tap('Add (Modify)');
+  failOnce('remove', 'clean-up');
+  await tap('Delete', 'Delete');
+  expect(reported).toEqual(['launch', 'read', 'save', 'clean-up']);
+});
 
 test('a damaged log offers Try again and Restore, and the restore brings the records back', async () => {
   const phone = await ownedPhone();
@@ -12,7 +42,8 @@ test('a damaged log offers Try again and Restore, and the restore brings the rec
   phone.willPickFile(version1Backup());
   await openApp(phone);
   await tap('Try again');
-  sees('The log could not be opened');
+  await tap('Details');
+  sees('The log could not be opened', /file is not a database/);
   await tap('Restore', 'Restore', 'Replace data', 'Done');
   await unlock();
   sees('₩150,000');
@@ -33,7 +64,9 @@ test('a crash while drawing gives an error screen with a way back', async () => 
   console.error.mockImplementation(() => undefined);
   phone.wall = Symbol('not a time');
   await tap('Statistics');
-  sees('Something went wrong');
+  await tap('Details');
+  sees('Something went wrong', /^TypeError at /);
+  expect(reported).toEqual([expect.stringContaining('Symbol')]);
   console.error.mockReset();
   phone.wall = wall;
   await tap('Try again');

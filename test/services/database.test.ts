@@ -73,7 +73,7 @@ test.each([
   const before = disk();
   const launcher = launcherOn(phone.device());
   await launcher.open();
-  expect(launcher.state.get()).toEqual({ status: 'failed', problem });
+  expect(launcher.state.get()).toMatchObject({ status: 'failed', problem });
   if (problem !== 'damaged') await launcher.startOver();
   expect(disk()).toEqual(before);
 });
@@ -88,7 +88,7 @@ test('damage found later leads to a restore, with the damaged log and its photos
   const launcher = launcherOn(phone.device());
   await launcher.open();
   await expect(launcher.state.get().services.ledger.month('2027-01')).rejects.toBeDefined();
-  expect(launcher.state.get()).toEqual({ status: 'failed', problem: 'damaged' });
+  expect(launcher.state.get()).toMatchObject({ status: 'failed', problem: 'damaged' });
 
   await launcher.startOver();
   await restore({ ...launcher.state.get().services, phone }, version1Backup());

@@ -7,9 +7,13 @@ import type { Database, SqlDriver, Work } from '../../domain/ports/database';
 import { createCell } from '../../domain/utils/cell';
 import { createQueue, type Queue } from '../../domain/utils/queue';
 
-export class NewerDatabase extends Error {}
+export class NewerDatabase extends Error {
+  override readonly name = 'NewerDatabase';
+}
 
-class LostDatabase extends Error {}
+class LostDatabase extends Error {
+  override readonly name = 'LostDatabase';
+}
 
 const DAMAGE = /image is malformed|malformed database|not a database/i;
 
@@ -21,7 +25,7 @@ export function isDamage(error: unknown): boolean {
 interface OpenOptions {
   hasPhotoFiles: boolean;
   /** A damaged page shows only when it is read, which can be long after opening. */
-  onDamage: () => void;
+  onDamage: (error: unknown) => void;
 }
 
 // Deleted rows are overwritten, so a wipe leaves nothing. Android gives SQLite no temporary folder.
@@ -53,7 +57,7 @@ export async function openDatabase(driver: SqlDriver, options: OpenOptions): Pro
   const inOrder = createQueue();
   const queue: Queue = (task) =>
     inOrder(task).catch((error: unknown) => {
-      if (isDamage(error)) options.onDamage();
+      if (isDamage(error)) options.onDamage(error);
       throw error;
     });
   const revision = createCell(0);

@@ -1,26 +1,32 @@
 import { Component, type ReactNode } from 'react';
 
 import { TroubleScreen } from './TroubleScreen';
+import { reportError } from '../../domain/errors';
+import { technicalCause } from '../../domain/technicalCause';
 
 interface State {
-  crashed: boolean;
+  cause: string | null;
 }
 
-/** Shows no error text, since that could quote a private record. */
 export class CrashBoundary extends Component<{ children: ReactNode }, State> {
-  override state: State = { crashed: false };
+  override state: State = { cause: null };
 
-  static getDerivedStateFromError(): State {
-    return { crashed: true };
+  static getDerivedStateFromError(error: unknown): State {
+    return { cause: technicalCause(error) };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    reportError(error);
   }
 
   override render(): ReactNode {
-    if (!this.state.crashed) return this.props.children;
+    if (this.state.cause === null) return this.props.children;
     return (
       <TroubleScreen
         title="Something went wrong"
         caption="Your saved records and drafts are safe."
-        onRetry={() => this.setState({ crashed: false })}
+        cause={this.state.cause}
+        onRetry={() => this.setState({ cause: null })}
       />
     );
   }

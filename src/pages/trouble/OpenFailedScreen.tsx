@@ -15,9 +15,11 @@ const ADVICE: Record<OpenProblem, string> = {
 
 export function OpenFailedScreen({
   problem,
+  cause,
   launcher,
 }: {
   problem: OpenProblem;
+  cause: string;
   launcher: Launcher;
 }): ReactElement {
   const { run, busy } = useAction();
@@ -25,6 +27,7 @@ export function OpenFailedScreen({
     <TroubleScreen
       title="The log could not be opened"
       caption={ADVICE[problem]}
+      cause={cause}
       busy={busy}
       onRetry={() => run(() => launcher.open())}
     >
