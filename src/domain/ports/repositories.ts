@@ -1,6 +1,10 @@
-import type { Counts, ListedRecord, ListName } from '../backupFormat';
+import type {
+  ArchiveRepository,
+  FlagRepository,
+  ProfileRepository,
+  StagingRepository,
+} from './logRepositories';
 import type { Totals } from '../figures';
-import type { Attempts } from '../lockMachine';
 import type { Period } from '../period';
 import type {
   DocumentHeading,
@@ -11,7 +15,6 @@ import type {
   Participant,
   Photo,
   PhotoImport,
-  Profile,
   TextDocument,
   WorkDate,
   Worker,
@@ -22,22 +25,6 @@ export interface RecordTable<Row> {
   /** Adds the row, or overwrites the one with its id. */
   put(row: Row): Promise<void>;
   remove(id: string): Promise<void>;
-}
-
-export interface ProfileRepository {
-  get(): Promise<Profile | null>;
-  put(profile: Profile): Promise<void>;
-  /** Null before setup. */
-  attempts(): Promise<Attempts | null>;
-  setAttempts(attempts: Attempts): Promise<void>;
-}
-
-type FlagName = 'allowScreenshots' | 'wipeUnfinished' | 'pickingForJob';
-
-/** Facts about this phone. They are in no backup. */
-interface FlagRepository {
-  get(name: FlagName): Promise<string | null>;
-  set(name: FlagName, value: string | null): Promise<void>;
 }
 
 interface WorkerRepository extends RecordTable<Worker> {
@@ -97,33 +84,6 @@ export interface DraftRepository extends RecordTable<JobDraft> {
 
 interface DocumentRepository extends RecordTable<TextDocument> {
   headings(): Promise<DocumentHeading[]>;
-}
-
-/** The log as a whole. */
-export interface ArchiveRepository {
-  counts(): Promise<Counts>;
-  hasRecords(): Promise<boolean>;
-  storedBytes(): Promise<number>;
-  jobsChangedSince(instant: Instant): Promise<number>;
-  /** Hands over every record of a list in the order shown, a page at a time. */
-  eachPage<List extends ListName>(
-    list: List,
-    take: (records: ListedRecord[List][]) => Promise<void>,
-  ): Promise<void>;
-  /** Removes every record and draft. Flags stay. */
-  erase(): Promise<void>;
-}
-
-/** Tables that hold a backup's records until the user agrees to the restore. */
-export interface StagingRepository {
-  begin(): Promise<void>;
-  add(list: ListName, records: object[]): Promise<void>;
-  addImageIds(photoIds: string[]): Promise<void>;
-  /** Names the first repeated id or broken reference. */
-  findFault(): Promise<string | null>;
-  /** Copies the staged records into the log, which must be empty. */
-  publish(): Promise<void>;
-  discard(): Promise<void>;
 }
 
 export interface Repositories {

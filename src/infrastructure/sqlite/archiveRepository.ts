@@ -6,7 +6,7 @@ import {
   type ListName,
 } from '../../domain/backupFormat';
 import type { SqlDriver } from '../../domain/ports/database';
-import type { ArchiveRepository } from '../../domain/ports/repositories';
+import type { ArchiveRepository } from '../../domain/ports/logRepositories';
 
 // A draft's photos are not part of the log until the job is saved.
 const savedRows = (list: ListName): string =>

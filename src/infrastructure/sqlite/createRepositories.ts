@@ -8,7 +8,6 @@ import { stagingRepository } from './stagingRepository';
 import { column, fieldsOf, oneNumber, recordTable } from './tables';
 import type { SqlDriver } from '../../domain/ports/database';
 import type { Repositories } from '../../domain/ports/repositories';
-import type { Job, PhotoImport, TextDocument, Worker } from '../../domain/records';
 
 export function createRepositories(driver: SqlDriver): Repositories {
   return {
@@ -27,9 +26,10 @@ export function createRepositories(driver: SqlDriver): Repositories {
         value === null
           ? driver.run('DELETE FROM flags WHERE name = ?', [name])
           : driver.run('REPLACE INTO flags VALUES (?, ?)', [name, value]),
+      clear: () => driver.exec('DELETE FROM flags'),
     },
     workers: {
-      ...recordTable<Worker>(driver, 'workers'),
+      ...recordTable(driver, 'workers'),
       list: () =>
         driver.all(
           `SELECT ${fieldsOf('workers')} FROM workers ORDER BY name COLLATE NOCASE, position`,
@@ -38,19 +38,19 @@ export function createRepositories(driver: SqlDriver): Repositories {
         oneNumber(driver, 'SELECT count(*) FROM participants WHERE worker_id = ?', [id]),
     },
     jobs: {
-      ...recordTable<Job>(driver, 'jobs'),
+      ...recordTable(driver, 'jobs'),
       touch: (id, at) => driver.run('UPDATE jobs SET updated_at = ? WHERE id = ?', [at, id]),
     },
     photoImports: {
-      ...recordTable<PhotoImport>(driver, 'photo_imports'),
+      ...recordTable(driver, 'photo_imports'),
       list: () =>
         driver.all(`SELECT ${fieldsOf('photo_imports')} FROM photo_imports ORDER BY position`),
     },
     documents: {
-      ...recordTable<TextDocument>(driver, 'documents'),
+      ...recordTable(driver, 'documents'),
       headings: () =>
         driver.all(
-          `SELECT id, title, created_at AS createdAt, updated_at AS updatedAt FROM documents
+          `SELECT ${fieldsOf('documents', { body: 'NULL' })} FROM documents
            ORDER BY updated_at DESC, position DESC`,
         ),
     },

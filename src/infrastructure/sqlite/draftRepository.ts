@@ -1,7 +1,6 @@
 import { fieldsOf, firstRow, recordTable } from './tables';
 import type { SqlDriver } from '../../domain/ports/database';
 import type { DraftRepository } from '../../domain/ports/repositories';
-import type { JobDraft } from '../../domain/records';
 
 const DRAFTS = `SELECT ${fieldsOf('drafts')} FROM drafts`;
 const HAS_JOB = 'EXISTS (SELECT 1 FROM jobs WHERE jobs.id = drafts.id)';
@@ -10,7 +9,7 @@ const UNSAVED = `(name || details || income <> '' OR ${HAS_JOB}
 
 export function draftRepository(driver: SqlDriver): DraftRepository {
   return {
-    ...recordTable<JobDraft>(driver, 'drafts'),
+    ...recordTable(driver, 'drafts'),
     forNewJobOn: (date) =>
       firstRow(
         driver,

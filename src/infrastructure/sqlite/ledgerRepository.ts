@@ -1,4 +1,4 @@
-import { fieldsOf, oneNumber } from './tables';
+import { fieldsOf, jsonListOf, oneNumber } from './tables';
 import type { Totals } from '../../domain/figures';
 import type { SqlDriver, SqlValue } from '../../domain/ports/database';
 import type { LedgerRepository } from '../../domain/ports/repositories';
@@ -6,11 +6,7 @@ import type { LoggedJob, Participant } from '../../domain/records';
 
 const JOBS_WITH_CREW = `
   SELECT position, ${fieldsOf('jobs')}, (
-    SELECT json_group_array(json_object(
-      'id', p.id, 'jobId', p.job_id, 'workerId', p.worker_id,
-      'workerNameSnapshot', p.worker_name_snapshot, 'laborCost', p.labor_cost
-    ) ORDER BY p.position)
-    FROM participants p WHERE p.job_id = jobs.id
+    SELECT ${jsonListOf('participants')} FROM participants WHERE job_id = jobs.id
   ) AS crew
   FROM jobs`;
 

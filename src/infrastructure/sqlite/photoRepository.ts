@@ -1,22 +1,24 @@
-import { column, firstRow, oneNumber } from './tables';
+import { column, columnsOf, fieldsOf, firstRow, oneNumber, placeholders, valuesOf } from './tables';
 import type { SqlDriver } from '../../domain/ports/database';
 import type { PhotoRepository } from '../../domain/ports/repositories';
 
-const PHOTOS = `
-  SELECT id, coalesce(job_id, draft_id) AS jobId, file, width, height, taken_at AS takenAt
-  FROM photos`;
+const PHOTOS = `SELECT ${fieldsOf('photos', { jobId: 'coalesce(job_id, draft_id)' })} FROM photos`;
 
 export function photoRepository(driver: SqlDriver): PhotoRepository {
   return {
     get: (id) => firstRow(driver, `${PHOTOS} WHERE id = ?`, [id]),
     ofJob: (jobId) =>
       driver.all(`${PHOTOS} WHERE job_id = ? OR draft_id = ? ORDER BY position`, [jobId, jobId]),
-    add: async ({ id, jobId, file, width, height, takenAt }) => {
-      const saved = await oneNumber(driver, 'SELECT count(*) FROM jobs WHERE id = ?', [jobId]);
+    add: async (photo) => {
+      const saved = await oneNumber(driver, 'SELECT count(*) FROM jobs WHERE id = ?', [
+        photo.jobId,
+      ]);
+      const columns = columnsOf('photos').map((name) =>
+        name === 'job_id' && !saved ? 'draft_id' : name,
+      );
       await driver.run(
-        `INSERT INTO photos (id, ${saved ? 'job_id' : 'draft_id'}, file, width, height, taken_at)
-         VALUES (?, ?, ?, ?, ?, ?)`,
-        [id, jobId, file, width, height, takenAt],
+        `INSERT INTO photos (${columns.join(', ')}) VALUES ${placeholders(columns.length)}`,
+        valuesOf('photos', photo),
       );
     },
     remove: (id) => driver.run('DELETE FROM photos WHERE id = ?', [id]),

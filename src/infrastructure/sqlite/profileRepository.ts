@@ -1,23 +1,15 @@
-import { firstRow } from './tables';
+import { columnsOf, fieldsOf, firstRow, upsert, valuesOf } from './tables';
 import type { SqlDriver } from '../../domain/ports/database';
-import type { ProfileRepository } from '../../domain/ports/repositories';
+import type { ProfileRepository } from '../../domain/ports/logRepositories';
 
 export function profileRepository(driver: SqlDriver): ProfileRepository {
   return {
-    get: () =>
-      firstRow(
-        driver,
-        `SELECT name, password_hash AS passwordHash, salt, phone, created_at AS createdAt
-         FROM profile`,
-      ),
-    put: ({ name, passwordHash, salt, phone, createdAt }) =>
-      driver.run(
-        `INSERT INTO profile (only_row, name, password_hash, salt, phone, created_at)
-         VALUES (1, ?, ?, ?, ?, ?)
-         ON CONFLICT DO UPDATE SET name = excluded.name, phone = excluded.phone,
-           password_hash = excluded.password_hash, salt = excluded.salt`,
-        [name, passwordHash, salt, phone, createdAt],
-      ),
+    get: () => firstRow(driver, `SELECT ${fieldsOf('profile')} FROM profile`),
+    put: (owner) =>
+      driver.run(upsert('profile', 'only_row', ['only_row', ...columnsOf('profile')]), [
+        1,
+        ...valuesOf('profile', owner),
+      ]),
     attempts: () =>
       firstRow(
         driver,

@@ -2,7 +2,7 @@ import { columnsOf, oneNumber, placeholders, valuesOf } from './tables';
 import { LIST_NAMES, type ListName } from '../../domain/backupFormat';
 import { PHOTOS_PER_JOB } from '../../domain/photoRules';
 import type { SqlDriver } from '../../domain/ports/database';
-import type { StagingRepository } from '../../domain/ports/repositories';
+import type { StagingRepository } from '../../domain/ports/logRepositories';
 
 const ROWS_PER_INSERT = 500;
 

@@ -1,32 +1,85 @@
+import type { ListedRecord } from '../../domain/backupFormat';
 import type { SqlDriver, SqlValue } from '../../domain/ports/database';
 import type { RecordTable } from '../../domain/ports/repositories';
+import type { JobDraft, PhotoImport, Profile } from '../../domain/records';
 
-/** Each record's fields. A field's column has the same name in snake case. */
-const FIELDS = {
-  workers: ['id', 'name', 'contact', 'createdAt', 'updatedAt'],
-  jobs: ['id', 'workDate', 'name', 'details', 'income', 'createdAt', 'updatedAt'],
-  photos: ['id', 'jobId', 'file', 'width', 'height', 'takenAt'],
-  participants: ['id', 'jobId', 'workerId', 'workerNameSnapshot', 'laborCost'],
-  documents: ['id', 'title', 'body', 'createdAt', 'updatedAt'],
-  drafts: ['id', 'workDate', 'name', 'details', 'income'],
-  photo_imports: ['id', 'jobId', 'sourceUri', 'takenAt', 'resumes'],
+interface RecordOf extends ListedRecord {
+  profile: Profile;
+  drafts: JobDraft;
+  photo_imports: PhotoImport;
+}
+
+type TableName = keyof RecordOf;
+type FieldOf<Table extends TableName> = keyof RecordOf[Table] & string;
+
+/** Each record's fields, which `tsc` holds to its type. A column is the name in snake case. */
+export const FIELDS: { [Table in TableName]: Record<keyof RecordOf[Table], true> } = {
+  profile: { name: true, passwordHash: true, salt: true, phone: true, createdAt: true },
+  workers: { id: true, name: true, contact: true, createdAt: true, updatedAt: true },
+  jobs: {
+    id: true,
+    workDate: true,
+    name: true,
+    details: true,
+    income: true,
+    createdAt: true,
+    updatedAt: true,
+  },
+  photos: { id: true, jobId: true, file: true, width: true, height: true, takenAt: true },
+  participants: {
+    id: true,
+    jobId: true,
+    workerId: true,
+    workerNameSnapshot: true,
+    laborCost: true,
+  },
+  documents: { id: true, title: true, body: true, createdAt: true, updatedAt: true },
+  drafts: { id: true, workDate: true, name: true, details: true, income: true },
+  photo_imports: { id: true, jobId: true, sourceUri: true, takenAt: true, resumes: true },
 };
 
-type TableName = keyof typeof FIELDS;
+const fieldNames = <Table extends TableName>(table: Table): FieldOf<Table>[] =>
+  Object.keys(FIELDS[table]) as FieldOf<Table>[];
 
 const columnOf = (field: string): string => field.replace(/[A-Z]/g, '_$&').toLowerCase();
 
 export function columnsOf(table: TableName): string[] {
-  return FIELDS[table].map(columnOf);
+  return Object.keys(FIELDS[table]).map(columnOf);
 }
 
-/** A select list whose rows come back as records. */
-export function fieldsOf(table: TableName): string {
-  return FIELDS[table].map((field) => `${columnOf(field)} AS ${field}`).join(', ');
+/** A select list whose rows come back as records. `computed` gives the SQL for unusual fields. */
+export function fieldsOf<Table extends TableName>(
+  table: Table,
+  computed: Partial<Record<FieldOf<Table>, string>> = {},
+): string {
+  return fieldNames(table)
+    .map((field) => `${computed[field] ?? columnOf(field)} AS ${field}`)
+    .join(', ');
 }
 
+/** An aggregate that gives the rows as a JSON list of records, in the order they were added. */
+export function jsonListOf(table: TableName): string {
+  const pairs = Object.keys(FIELDS[table]).map(
+    (field) => `'${field}', ${table}.${columnOf(field)}`,
+  );
+  return `json_group_array(json_object(${pairs.join(', ')}) ORDER BY ${table}.position)`;
+}
+
+/** In the order of `columnsOf`. */
 export function valuesOf(table: TableName, record: object): SqlValue[] {
-  return FIELDS[table].map((field) => (record as Record<string, SqlValue>)[field] ?? null);
+  return Object.keys(FIELDS[table]).map(
+    (field) => (record as Record<string, SqlValue>)[field] ?? null,
+  );
+}
+
+/** An upsert: REPLACE would delete the row first, and its children with it. */
+export function upsert(table: TableName, key: string, columns: string[]): string {
+  const updates = columns
+    .filter((name) => name !== key)
+    .map((name) => `${name} = excluded.${name}`);
+  return `
+    INSERT INTO ${table} (${columns.join(', ')}) VALUES ${placeholders(columns.length)}
+    ON CONFLICT (${key}) DO UPDATE SET ${updates.join(', ')}`;
 }
 
 export function placeholders(count: number): string {
@@ -59,22 +112,15 @@ export async function oneNumber(
   return (await column<number>(driver, sql, values))[0] ?? 0;
 }
 
-export function recordTable<Row extends object>(
+export function recordTable<Table extends Exclude<TableName, 'profile'>>(
   driver: SqlDriver,
-  table: TableName,
-): RecordTable<Row> {
-  const columns = columnsOf(table);
+  table: Table,
+): RecordTable<RecordOf[Table]> {
   const select = `SELECT ${fieldsOf(table)} FROM ${table} WHERE id = ?`;
-  // An upsert: REPLACE would delete the row first, and its children with it.
-  const upsert = `
-    INSERT INTO ${table} (${columns.join(', ')}) VALUES ${placeholders(columns.length)}
-    ON CONFLICT (id) DO UPDATE SET ${columns
-      .filter((name) => name !== 'id')
-      .map((name) => `${name} = excluded.${name}`)
-      .join(', ')}`;
+  const put = upsert(table, 'id', columnsOf(table));
   return {
     get: (id) => firstRow(driver, select, [id]),
-    put: (row) => driver.run(upsert, valuesOf(table, row)),
+    put: (row) => driver.run(put, valuesOf(table, row)),
     remove: (id) => driver.run(`DELETE FROM ${table} WHERE id = ?`, [id]),
   };
 }
