@@ -5,7 +5,9 @@ import { settings } from './settings';
 import type { FileExchange } from '../../src/domain/ports/files';
 import type { CameraAccess, PhotoPicker, PickedPhoto } from '../../src/domain/ports/photos';
 
-function chooseFiles(options: Partial<HTMLInputElement>): Promise<File[]> {
+type ChooserOptions = Partial<Pick<HTMLInputElement, 'accept' | 'capture' | 'multiple'>>;
+
+function chooseFiles(options: ChooserOptions): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
     hidden: true,
@@ -23,7 +25,7 @@ async function asPickedPhoto(file: File): Promise<PickedPhoto> {
   return { uri: URL.createObjectURL(file), exifTime: tags?.DateTimeOriginal ?? null };
 }
 
-async function choosePhotos(options: Partial<HTMLInputElement>): Promise<PickedPhoto[]> {
+async function choosePhotos(options: ChooserOptions): Promise<PickedPhoto[]> {
   return Promise.all((await chooseFiles({ accept: 'image/*', ...options })).map(asPickedPhoto));
 }
 
@@ -41,6 +43,8 @@ export function browserPhotoPicker(): PhotoPicker {
     },
     readCopy: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
     discardCopy: async (uri) => URL.revokeObjectURL(uri),
+    locateCopy: (uri) => uri,
+    discardStaleCopies: async () => undefined,
     discardAllCopies: async () => undefined,
   };
 }

@@ -54,13 +54,16 @@ test('a job with a photo and pay is stored, backed up, and deleted with all that
   await app.owner.setUp({ ...TEST_LOGIN, confirmation: TEST_LOGIN.password });
   const slot = await addJob(app, { name: 'Roof\0 repair' });
   await app.crew.add(slot.id, await addWorker(app, 'Min'), '1');
-  const asset = {
-    uri: pickerCopy(await drawPhoto().toBuffer()),
-    width: 0,
-    height: 0,
-    exif: { DateTimeOriginal: '2022:08:14 14:12:00' },
-  };
-  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [asset] });
+  ImagePicker.launchImageLibraryAsync.mockImplementationOnce(async () => ({
+    assets: [
+      {
+        uri: pickerCopy(await drawPhoto().toBuffer()),
+        width: 0,
+        height: 0,
+        exif: { DateTimeOriginal: '2022:08:14 14:12:00' },
+      },
+    ],
+  }));
   await app.picker.pick(slot, 'album');
   await app.importer.idle();
   expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
@@ -92,9 +95,9 @@ async function shootOnFullPhone({ rowFits } = { rowFits: true }) {
   await app.owner.setUp({ ...TEST_LOGIN, confirmation: TEST_LOGIN.password });
   const slot = await addJob(app, { name: 'Roof repair' });
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-  ImagePicker.launchCameraAsync.mockResolvedValueOnce({
+  ImagePicker.launchCameraAsync.mockImplementationOnce(async () => ({
     assets: [{ uri: pickerCopy(await drawPhoto().toBuffer()) }],
-  });
+  }));
   const database = await device.databaseFile.open();
   await database.exec(`CREATE TRIGGER no_room BEFORE INSERT ON photo_imports WHEN NOT ${rowFits}
     BEGIN SELECT raise(FAIL, 'database or disk is full'); END`);
@@ -143,6 +146,34 @@ test('a shot that Android hands over late is given once', async () => {
     { uri: 'log/picked/job/shot.jpeg', exifTime: exif.DateTimeOriginal },
   ]);
 });
+
+test.each([
+  ['is adopted', () => drawPhoto().toBuffer(), [{ width: 60 }]],
+  ['that was cancelled adds nothing', async () => '', []],
+])(
+  'after a kill behind the camera, with no result pending, a shot %s',
+  async (_, shoot, photos) => {
+    const app = await launch(system.disk, device);
+    await app.owner.setUp({ ...TEST_LOGIN, confirmation: TEST_LOGIN.password });
+    const slot = await addJob(app);
+    system.disk.put('cache/ImagePicker/of-another-job.jpeg', await drawPhoto(20, 20).toBuffer());
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+    system.disk = await new Promise((kill) => {
+      ImagePicker.launchCameraAsync.mockImplementationOnce(
+        () => new Promise(() => kill(system.disk.snapshot())),
+      );
+      app.picker.pick(slot, 'camera');
+    });
+    pickerCopy(await shoot());
+
+    const relaunched = await launch(system.disk, createPhoneDevice());
+    await relaunched.picker.recover();
+    await relaunched.picker.recover();
+    expect(await relaunched.photos.ofJob(slot.id)).toMatchObject({ stored: photos, failed: [] });
+    expect(leftoversOn(system.disk)).toEqual([]);
+  },
+);
 
 test('a waiting shot is set aside with a damaged log', async () => {
   const { app } = await shootOnFullPhone();

@@ -1,7 +1,6 @@
 // expo-sqlite over better-sqlite3, starting with foreign keys off and binding as iOS does.
-import Sqlite from 'better-sqlite3';
-
 import { pathOf } from './expoFileSystem';
+import { TestPhone } from '../support/TestPhone';
 
 const bound = (values) =>
   values.map((value) => {
@@ -11,7 +10,7 @@ const bound = (values) =>
 
 export async function openDatabaseAsync(name, options, directory) {
   if (!options.useNewConnection) throw new Error('The shared handle is dead');
-  const connection = new Sqlite(`${pathOf(directory)}/${name}`);
+  const connection = TestPhone.connect(`${pathOf(directory)}/${name}`);
   connection.pragma('foreign_keys = OFF');
   return {
     execAsync: async (sql) => void connection.exec(sql),

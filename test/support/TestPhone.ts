@@ -15,6 +15,7 @@ import { DAMAGED_FOLDER, DATABASE_NAME, LOG_FOLDER } from '../../src/domain/stor
 import { createCell } from '../../src/domain/utils/cell';
 
 const folders: string[] = [];
+const connections = [];
 
 /** A phone for tests: real SQLite and real files in a temporary folder, with the rest under control. */
 export class TestPhone {
@@ -45,7 +46,15 @@ export class TestPhone {
     folders.push(this.root);
   }
 
+  /** A connection that `removeAll` closes, since Windows cannot delete an open database. */
+  static connect(file: string) {
+    const connection = new Sqlite(file);
+    connections.push(connection);
+    return connection;
+  }
+
   static removeAll() {
+    for (const connection of connections.splice(0)) connection.close();
     for (const folder of folders.splice(0)) fs.rmSync(folder, { recursive: true, force: true });
   }
 
@@ -115,7 +124,7 @@ export class TestPhone {
       databaseFile: {
         open: async () => {
           fs.mkdirSync(path.dirname(this.databasePath), { recursive: true });
-          return this.stepped(nodeDriver(new Sqlite(this.databasePath)));
+          return this.stepped(nodeDriver(TestPhone.connect(this.databasePath)));
         },
         setAside: (name) =>
           nodeFolder(at('kept')).moveIn(
@@ -147,6 +156,8 @@ export class TestPhone {
         chooseFromAlbum: () => this.nextPick(),
         interruptedPick: async () => this.interruptedPick.splice(0),
         openSettings: async () => this.place.set('background'),
+        locateCopy: at,
+        discardStaleCopies: async () => undefined,
         ...this.stepped({
           readCopy: async (uri) => this.read(uri),
           discardCopy: async (uri) => fs.rmSync(at(uri), { force: true }),

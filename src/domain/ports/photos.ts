@@ -18,8 +18,12 @@ export interface PhotoPicker {
   /** What was picked while the system had closed the app, and the job's copies that still wait. */
   interruptedPick(jobId: string): Promise<PickedPhoto[]>;
   openSettings(): Promise<void>;
+  /** An address that an image view can open. */
+  locateCopy(uri: string): string;
   readCopy(uri: string): Promise<Uint8Array>;
   discardCopy(uri: string): Promise<void>;
+  /** Clears what earlier picks left, so that `interruptedPick` finds only the next one's photos. */
+  discardStaleCopies(stillNeeded: string[]): Promise<void>;
   /** Removes every working copy that picking, resizing and showing photos left. */
   discardAllCopies(): Promise<void>;
 }

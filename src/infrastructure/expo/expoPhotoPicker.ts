@@ -8,13 +8,20 @@ import {
   PermissionStatus,
   requestCameraPermissionsAsync,
   type CameraPermissionResponse,
+  type ImagePickerAsset,
   type ImagePickerOptions,
-  type ImagePickerResult,
 } from 'expo-image-picker';
 import { Linking } from 'react-native';
 
 import { hasCode } from './errorCodes';
-import { isOwnCopy, keepCopy, locateCopy, waitingCopies } from './pickedCopies';
+import {
+  filesInPickerCache,
+  isOwnCopy,
+  keepCopy,
+  locateCopy,
+  PICKER_CACHE,
+  waitingCopies,
+} from './pickedCopies';
 import type { Files } from '../../domain/ports/files';
 import type { CameraAccess, PhotoPicker, PickedPhoto } from '../../domain/ports/photos';
 import { PICKED_FOLDER } from '../../domain/storageLayout';
@@ -29,7 +36,10 @@ function accessOf({ granted, status, canAskAgain }: CameraPermissionResponse): C
 }
 
 export function expoPhotoPicker({ kept, cache }: Files): PhotoPicker {
-  const photosOf = (jobId: string, { assets }: ImagePickerResult): Promise<PickedPhoto[]> =>
+  const photosOf = (
+    jobId: string,
+    { assets }: { assets: Pick<ImagePickerAsset, 'uri' | 'exif'>[] | null },
+  ): Promise<PickedPhoto[]> =>
     Promise.all(
       (assets ?? []).map(async ({ uri, exif }) => {
         const time: unknown = exif?.DateTimeOriginal;
@@ -65,20 +75,29 @@ export function expoPhotoPicker({ kept, cache }: Files): PhotoPicker {
       ),
     interruptedPick: async (jobId) => {
       const waiting = (await waitingCopies(kept, jobId)).map((uri) => ({ uri, exifTime: null }));
-      const result = await getPendingResultAsync();
-      return result && 'assets' in result
-        ? [...waiting, ...(await photosOf(jobId, result))]
-        : waiting;
+      const pending = await getPendingResultAsync();
+      // A process killed for memory has no pending result, but the camera still wrote its file.
+      const result =
+        pending && 'assets' in pending
+          ? pending
+          : { assets: filesInPickerCache().filter((file) => file.size > 0) };
+      return [...waiting, ...(await photosOf(jobId, result))];
     },
     openSettings: () => Linking.openSettings(),
+    locateCopy,
     readCopy: async (uri) => new File(locateCopy(uri)).bytes(),
     discardCopy: async (uri) => {
       const copy = isOwnCopy(uri) ? new File(locateCopy(uri)) : null;
       if (copy?.exists) copy.delete();
     },
+    discardStaleCopies: async (stillNeeded) => {
+      for (const file of filesInPickerCache()) {
+        if (!stillNeeded.some((uri) => uri.endsWith(`${PICKER_CACHE}/${file.name}`))) file.delete();
+      }
+    },
     discardAllCopies: async () => {
       await kept.remove(PICKED_FOLDER);
-      await cache.remove('ImagePicker');
+      await cache.remove(PICKER_CACHE);
       await cache.remove('ImageManipulator');
       await Image.clearMemoryCache();
       await Image.clearDiskCache();

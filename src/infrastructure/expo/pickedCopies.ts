@@ -1,5 +1,6 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
+import { reportError } from '../../domain/errors';
 import type { Folder } from '../../domain/ports/files';
 import { PICKED_FOLDER } from '../../domain/storageLayout';
 
@@ -18,7 +19,8 @@ export async function keepCopy(kept: Folder, jobId: string, uri: string): Promis
     const path = `${folderOf(jobId)}/${new File(uri).name}`;
     await kept.moveIn(uri, path);
     return path;
-  } catch {
+  } catch (error) {
+    reportError(error);
     // The import reads it where it is, and reports its own failure.
     return uri;
   }
@@ -26,6 +28,14 @@ export async function keepCopy(kept: Folder, jobId: string, uri: string): Promis
 
 export async function waitingCopies(kept: Folder, jobId: string): Promise<string[]> {
   return (await kept.list(folderOf(jobId))).map((name) => `${folderOf(jobId)}/${name}`);
+}
+
+/** Where the library puts its copies, and the camera its shot. */
+export const PICKER_CACHE = 'ImagePicker';
+
+export function filesInPickerCache(): File[] {
+  const folder = new Directory(Paths.cache, PICKER_CACHE);
+  return folder.exists ? folder.list().filter((entry) => entry instanceof File) : [];
 }
 
 export function locateCopy(uri: string): string {

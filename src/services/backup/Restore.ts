@@ -50,12 +50,11 @@ export class Restore {
 
   /** The one transaction that switches the records, and with them the photo folder. */
   commit({ profile: owner }: BackupSummary): Promise<void> {
-    return this.context.database.writeQuietly(async ({ archive, staging, profile, flags }) => {
+    return this.context.database.writeQuietly(async ({ archive, staging, profile }) => {
       await archive.erase();
       await staging.publish();
       await staging.discard();
       await profile.put(owner);
-      await flags.set('pickingForJob', null);
     });
   }
 

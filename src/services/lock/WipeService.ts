@@ -27,8 +27,7 @@ export class WipeService {
     await this.context.database.write(async ({ archive, staging, flags }) => {
       await archive.erase();
       await staging.discard();
-      await flags.set('allowScreenshots', null);
-      await flags.set('pickingForJob', null);
+      await flags.clear();
       await flags.set('wipeUnfinished', 'yes');
     });
     await this.importer.abandon();

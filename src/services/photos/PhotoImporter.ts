@@ -1,5 +1,12 @@
 import { jobOrDraft } from './jobOrDraft';
-import { explain, isStorageFull, Refusal, bestEffort, type Failure } from '../../domain/errors';
+import {
+  explain,
+  isStorageFull,
+  Refusal,
+  reportError,
+  bestEffort,
+  type Failure,
+} from '../../domain/errors';
 import { isCutOffJpeg } from '../../domain/jpeg';
 import { JOB_IS_FULL, PHOTOS_PER_JOB, timeTaken } from '../../domain/photoRules';
 import type { PickedPhoto, ResizedPhoto } from '../../domain/ports/photos';
@@ -34,7 +41,8 @@ export class PhotoImporter {
     private readonly sweeper: Sweeper,
   ) {}
 
-  async add(jobId: string, picked: PickedPhoto[]): Promise<void> {
+  /** False if the photos could not be noted. They are still imported, or say why not. */
+  async add(jobId: string, picked: PickedPhoto[]): Promise<boolean> {
     const { database, random, clock } = this.context;
     const listed = new Set(this.imports.get().map((item) => item.sourceUri));
     const fresh = picked.filter(({ uri }) => !listed.has(uri));
@@ -45,18 +53,21 @@ export class PhotoImporter {
       takenAt: timeTaken(exifTime, clock.now()),
       resumes: 0,
     }));
-    // If the note cannot be written, the imports still run and report their own failure.
-    await bestEffort(
-      database.writeQuietly(async ({ photoImports, photos, flags }) => {
-        // An earlier import whose own note failed is noted now, since the flag stood in for it.
+    try {
+      await database.writeQuietly(async ({ photoImports, photos }) => {
+        // An earlier import whose own note failed is noted now.
         for (const item of [...this.imports.get(), ...added]) {
           const isKnown = (await photoImports.get(item.id)) ?? (await photos.get(item.id));
           if (!isKnown) await photoImports.put(item);
         }
-        await flags.set('pickingForJob', null);
-      }),
-    );
-    this.start(added);
+      });
+      return true;
+    } catch (error) {
+      reportError(error);
+      return false;
+    } finally {
+      this.start(added);
+    }
   }
 
   /** Takes up the photos that an earlier run did not finish. */
@@ -143,6 +154,7 @@ export class PhotoImporter {
       return await this.context.resizePhoto(sourceUri);
     } catch (error) {
       if (isStorageFull(error)) throw error;
+      reportError(error);
       throw new Refusal('This file could not be read as a photo', 'It may be damaged or cut off.');
     }
   }

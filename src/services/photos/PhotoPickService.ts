@@ -4,14 +4,17 @@ import type { PhotoService } from './PhotoService';
 import { Refusal, bestEffort } from '../../domain/errors';
 import { inputFor } from '../../domain/jobInput';
 import { JOB_IS_FULL } from '../../domain/photoRules';
-import type { CameraAccess } from '../../domain/ports/photos';
+import type { CameraAccess, PickedPhoto } from '../../domain/ports/photos';
 import type { JobSlot } from '../../domain/records';
 import { createQueue } from '../../domain/utils/queue';
 import type { Context } from '../context';
 
 export type PickOutcome = 'picked' | 'cancelled' | 'denied' | 'blocked';
 
-/** Opens the camera or the album for a job, and hands what comes back to the importer. */
+/**
+ * Opens the camera or the album for a job, and hands what comes back to the importer. From the one
+ * until the other is noted, the `pickingForJob` flag names the job, in case the app is killed.
+ */
 export class PhotoPickService {
   private pickerIsOpen = false;
   // Recovery clears the picker's folder, which must not happen under an open picker.
@@ -43,15 +46,8 @@ export class PhotoPickService {
 
   /** Takes up unfinished imports, and photos of a pick that never reached the database. */
   async recover(): Promise<void> {
-    const { database, photoPicker } = this.context;
-    await this.inOrder(async () => {
-      await this.importer.resume();
-      const jobId = await database.read(({ flags }) => flags.get('pickingForJob'));
-      if (jobId === null) return;
-      // A running import could remove its copy after it was found waiting.
-      await this.importer.idle();
-      await this.importer.add(jobId, await photoPicker.interruptedPick(jobId));
-    });
+    const { photoPicker } = this.context;
+    await this.inOrder(() => this.takeUpInterrupted());
     await this.importer.idle();
     await this.inOrder(async () => {
       if (this.importer.imports.get().length === 0)
@@ -59,8 +55,26 @@ export class PhotoPickService {
     });
   }
 
+  private async takeUpInterrupted(): Promise<void> {
+    const { database, photoPicker } = this.context;
+    await this.importer.resume();
+    const jobId = await database.read(({ flags }) => flags.get('pickingForJob'));
+    if (jobId === null) return;
+    // A running import could remove its copy after it was found waiting.
+    await this.importer.idle();
+    await this.handOver(jobId, await photoPicker.interruptedPick(jobId));
+  }
+
+  private async handOver(jobId: string, picked: PickedPhoto[]): Promise<void> {
+    if (!(await this.importer.add(jobId, picked))) return;
+    await bestEffort(
+      this.context.database.writeQuietly(({ flags }) => flags.set('pickingForJob', null)),
+    );
+  }
+
   private async openPicker(slot: JobSlot, source: 'camera' | 'album'): Promise<PickOutcome> {
     const { database, photoPicker } = this.context;
+    await this.takeUpInterrupted();
     const { freeSlots } = await this.photos.ofJob(slot.id);
     if (freeSlots === 0) throw new Refusal(JOB_IS_FULL);
     if (source === 'camera') {
@@ -68,6 +82,7 @@ export class PhotoPickService {
       if (access !== 'granted') return access === 'blocked' ? 'blocked' : 'denied';
     }
 
+    await photoPicker.discardStaleCopies(this.importer.imports.get().map((item) => item.sourceUri));
     await database.writeQuietly(async ({ jobs, drafts, flags }) => {
       const owner = await jobOrDraft({ jobs, drafts }, slot.id);
       if (owner === null) await drafts.put({ ...slot, ...inputFor(null) });
@@ -78,7 +93,7 @@ export class PhotoPickService {
       : photoPicker.chooseFromAlbum(freeSlots, slot.id));
     if (picked === 'blocked') return picked;
     // Some Android pickers ignore the limit.
-    await this.importer.add(slot.id, picked.slice(0, freeSlots));
+    await this.handOver(slot.id, picked.slice(0, freeSlots));
     if (picked.length > freeSlots) {
       throw new Refusal(`Only the first ${freeSlots} of ${picked.length} fit`, JOB_IS_FULL);
     }
