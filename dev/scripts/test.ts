@@ -1,51 +1,46 @@
-// Every check, in one run. Each stage runs even if an earlier one failed.
-import { spawnSync } from 'node:child_process';
-import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
-
-import { EXPO_ENVIRONMENT } from './expo';
+// Every check, or with --quick those that need no bundle, screen or browser. None stops the others.
 import { PREVIEW_FOLDER } from './previewServer';
+import { printTotal, stage } from './stage';
 
-const REPORT = '.build/report.json';
-const JEST = `jest --ci --json --outputFile=${REPORT}`;
+const JEST = 'jest --ci --json --outputFile={report}';
 const TIME_ZONES = ['Asia/Seoul', 'America/Los_Angeles', 'Pacific/Kiritimati'];
 
-const total = { passed: 0, failed: 0 };
-
-/** A stage with no report of its own counts as one test. A skipped test counts as failed. */
-function countsOf(succeeded: boolean): typeof total {
-  if (!existsSync(REPORT)) return { passed: Number(succeeded), failed: 0 };
-  const { stats, numPassedTests, numTotalTests } = JSON.parse(readFileSync(REPORT, 'utf8'));
-  return stats
-    ? { passed: stats.expected, failed: stats.unexpected + stats.skipped }
-    : { passed: numPassedTests, failed: numTotalTests - numPassedTests };
+async function readSource(): Promise<void> {
+  await stage('Format', 'prettier --check .');
+  await stage('Types', 'tsc && tsc -p dev');
+  await stage('Lint', 'eslint . --max-warnings 0');
+  await stage('Unused code', 'knip');
 }
 
-function stage(title: string, command: string, env: Record<string, string> = {}): void {
-  console.log(`\n== ${title}`);
-  rmSync(REPORT, { force: true });
-  const { status } = spawnSync(command, {
-    shell: true,
-    stdio: 'inherit',
-    env: { ...process.env, ...EXPO_ENVIRONMENT, ...env },
-  });
-  const { passed, failed } = countsOf(status === 0);
-  total.passed += passed;
-  total.failed += status === 0 ? failed : Math.max(failed, 1);
+async function inJest(): Promise<void> {
+  await stage(
+    'Rules, services, screens and adapters',
+    `${JEST} --testPathIgnorePatterns dates.test release/`,
+  );
+  for (const TZ of TIME_ZONES) await stage(`Dates in ${TZ}`, `${JEST} test/dates`, { TZ });
 }
 
-mkdirSync('.build', { recursive: true });
-stage('Format', 'prettier --check .');
-stage('Lint', 'eslint . --max-warnings 0');
-stage('Types', 'tsc');
-stage('Unused code', 'knip');
-stage(
-  'Android and iOS bundles',
-  'expo export -p android -p ios --source-maps --output-dir .build/phones',
-);
-stage('Preview', `expo export -p web --output-dir ${PREVIEW_FOLDER}`);
-stage('Rules, services, screens and adapters', JEST);
-for (const TZ of TIME_ZONES) stage(`Dates in ${TZ}`, `${JEST} test/dates`, { TZ });
-stage('Browser', 'playwright test --reporter=list,json', { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT });
+async function inBrowser(): Promise<void> {
+  await stage('Preview', `expo export -p web --output-dir ${PREVIEW_FOLDER}`);
+  await stage('Browser', 'playwright test --reporter=list,json');
+}
 
-console.log(`\n${total.passed} passed, ${total.failed} failed`);
-process.exitCode = total.failed === 0 ? 0 : 1;
+async function forPhones(): Promise<void> {
+  await stage(
+    'Android and iOS bundles',
+    'expo export -p android -p ios --source-maps --output-dir .build/phones',
+  );
+  await stage('The release', `${JEST} test/release`);
+}
+
+const quickTests = (): Promise<void> =>
+  stage(
+    'Rules and services',
+    `${JEST} --selectProjects node --testPathIgnorePatterns release/ Model.test Sweep.test`,
+  );
+
+void Promise.all(
+  process.argv.includes('--quick')
+    ? [readSource(), quickTests()]
+    : [readSource().then(forPhones), inJest(), inBrowser()],
+).then(printTotal);

@@ -1,0 +1,3 @@
+declare module 'exifr/dist/lite.esm.js' {
+  export { parse } from 'exifr';
+}
