@@ -1,7 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
 import { chromiumOptions } from './dev/browser/chromium';
-import { SCREEN_SIZES } from './dev/browser/tours';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -12,7 +11,6 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   use: {
     launchOptions: chromiumOptions(),
-    viewport: SCREEN_SIZES[0],
     timezoneId: 'Asia/Seoul',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import type { Device } from './domain/ports/device';
+import { TapShield } from './feedback/TapShield';
 import { createLauncher } from './infrastructure/createLauncher';
 import { asCell, createLockStore } from './redux/lockStore';
 import { LaunchGate } from './routes/LaunchGate';
@@ -25,6 +26,7 @@ export function Bandal({ createDevice }: { createDevice: () => Device }): ReactE
             <ThemeProvider theme={paperTheme}>
               <StatusBar style="dark" />
               <LaunchGate launcher={launcher} />
+              <TapShield />
             </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -1,14 +1,28 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
+import {
+  expect,
+  type CDPSession,
+  type FileChooser,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 
+import type { ScreenSize } from './screenSizes';
 import { TEST_LOGIN } from '../testLogin';
 
+const DOUBLE_TAP_GAP_MS = 200;
+const PAUSE_AHEAD_MS = 5000;
+
 type Files = Parameters<FileChooser['setFiles']>[0];
+
+/** A tour calls it at each screen and sheet, with its name. */
+export type Stop = (name: string) => Promise<void>;
 
 /** Works the preview by its accessible names, for tests, screenshots and benchmarks. */
 export class PreviewUser {
   readonly page: Page;
+  private devTools: CDPSession | undefined;
 
   constructor(page: Page) {
     this.page = page;
@@ -31,7 +45,41 @@ export class PreviewUser {
   }
 
   async tap(...names: (string | RegExp)[]): Promise<void> {
-    for (const name of names) await this.button(name).first().click();
+    for (const name of names) await (await this.whenTappable(this.button(name))).click();
+  }
+
+  /** Two taps on one spot 200 ms apart, whatever is there by the second. */
+  async doubleTap(name: string | RegExp): Promise<void> {
+    const button = await this.whenTappable(this.button(name));
+    await button.hover();
+    const { clock, mouse } = this.page;
+    // The page's clock is stepped by hand, so that a slow machine does not stretch the gap.
+    await clock.pauseAt((await this.page.evaluate(() => Date.now())) + PAUSE_AHEAD_MS);
+    for (const gap of [DOUBLE_TAP_GAP_MS, 0]) {
+      await mouse.down();
+      await mouse.up();
+      await this.page.waitForTimeout(DOUBLE_TAP_GAP_MS);
+      await clock.runFor(gap);
+    }
+    await clock.resume();
+  }
+
+  async waitForShield(): Promise<void> {
+    await this.page.waitForFunction('!document.querySelector("[data-testid=tap-shield]")');
+  }
+
+  /** A click would wait for the shield too, but in steps of half a second. */
+  private async whenTappable(buttons: Locator): Promise<Locator> {
+    await buttons.first().waitFor();
+    await this.waitForShield();
+    return buttons.first();
+  }
+
+  /** Gives the page a phone's size, with its status bar and home bar. */
+  async holdPhone({ width, height, top, bottom }: ScreenSize): Promise<void> {
+    await this.page.setViewportSize({ width, height });
+    this.devTools ??= await this.page.context().newCDPSession(this.page);
+    await this.devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top, bottom } });
   }
 
   async fill(values: Record<string, string>): Promise<void> {
@@ -40,6 +88,11 @@ export class PreviewUser {
 
   async sees(...texts: (string | RegExp)[]): Promise<void> {
     for (const text of texts) await expect(this.text(text).first()).toBeVisible();
+  }
+
+  /** Wholly on the screen, with no scrolling. */
+  async seesInView(...texts: (string | RegExp)[]): Promise<void> {
+    for (const text of texts) await expect(this.text(text).first()).toBeInViewport({ ratio: 0.99 });
   }
 
   async seesFigures(figures: Record<string, string>): Promise<void> {

@@ -1,17 +1,8 @@
-import { TEST_LOGIN } from '../testLogin';
-import type { PreviewUser } from './PreviewUser';
-
-/** Called at each screen and sheet, with its name. */
-type Stop = (name: string) => Promise<void>;
+import { lockTours } from './lockTours';
+import type { PreviewUser, Stop } from './PreviewUser';
 
 /** A Tuesday morning in Seoul, in a month of six weeks. */
 export const TOUR_TIME = new Date('2027-01-19T00:30:00Z');
-
-export const SCREEN_SIZES = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-  { width: 820, height: 1180 },
-] as const;
 
 const NOT_A_FILE = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('Just text') };
 
@@ -51,40 +42,6 @@ async function emptyLog(user: PreviewUser, stop: Stop): Promise<void> {
   await user.saveJob('Roof repair', '300000');
   await user.tap('Workers on this job');
   await stop('participants-empty');
-}
-
-async function lock(user: PreviewUser, stop: Stop): Promise<void> {
-  await user.page.goto('/?sample=400');
-  await user.unlock('wrong');
-  await user.sees('Wrong password. 4 tries left');
-  await stop('login');
-  await user.tap('Forgot password?');
-  await stop('forgot-password');
-  await user.tap('Back', 'Change password');
-  await stop('change-password');
-  await user.tap('Back', 'Backup / Restore');
-  await stop('backup');
-  await user.tap('Create backup');
-  await user.fill({ Password: TEST_LOGIN.password });
-  const backup = await user.download('Continue');
-  await stop('backup-ready');
-  await user.tap('Done', 'Restore');
-  await user.fill({ Password: TEST_LOGIN.phone });
-  await stop('restore-proof');
-  await user.pickFiles('Continue', backup);
-  await user.sees('Restore this backup?');
-  await stop('restore');
-  await user.tap('Replace data');
-  await user.sees('Restore complete');
-  await stop('restored');
-  await user.tap('Set a new password');
-  await stop('new-password');
-  await user.tap('Cancel', 'Done');
-  for (const message of [/4 tries/, /3 tries/, /2 tries/, /1 try/, /Too many tries/]) {
-    await user.unlock('wrong');
-    await user.sees(message);
-  }
-  await stop('login-locked');
 }
 
 async function fullLog(user: PreviewUser, stop: Stop): Promise<void> {
@@ -182,4 +139,4 @@ async function extremes(user: PreviewUser, stop: Stop): Promise<void> {
 }
 
 /** Between them, these visit every screen and sheet. Each starts in a new browser profile. */
-export const tours = { emptyLog, lock, fullLog, extremes };
+export const tours = { emptyLog, ...lockTours, fullLog, extremes };

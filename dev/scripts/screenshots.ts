@@ -1,4 +1,5 @@
 // Photographs every screen at three sizes into .build/screens, and refreshes the guide's pictures.
+// Given the names of some tours, it photographs only those and leaves the guide alone.
 import { mkdirSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
@@ -7,7 +8,8 @@ import sharp from 'sharp';
 import { buildPreview, servePreview } from './previewServer';
 import { chromiumOptions } from '../browser/chromium';
 import { PreviewUser } from '../browser/PreviewUser';
-import { SCREEN_SIZES, TOUR_TIME, tours } from '../browser/tours';
+import { PHONE, SCREEN_SIZES } from '../browser/screenSizes';
+import { TOUR_TIME, tours } from '../browser/tours';
 
 const GUIDE_PICTURES = {
   overview: ['calendar', 'day-jobs', 'participants', 'statistics'],
@@ -18,23 +20,26 @@ const GUIDE_PICTURES = {
 const SETTLE_MS = 450;
 const GAP = 16;
 
+const named = Object.entries(tours).filter(([name]) => process.argv.includes(name));
+
 async function photographTours(): Promise<void> {
   const server = await servePreview();
   const browser = await chromium.launch(chromiumOptions());
   try {
-    for (const tour of Object.values(tours)) {
+    for (const [, tour] of named.length > 0 ? named : Object.entries(tours)) {
       await Promise.all(
-        SCREEN_SIZES.map(async (viewport) => {
+        SCREEN_SIZES.map(async (size) => {
           const page = await browser.newPage({
-            viewport,
             baseURL: server.url,
             timezoneId: 'Asia/Seoul',
           });
           await page.clock.setSystemTime(TOUR_TIME);
-          await tour(new PreviewUser(page), async (name) => {
+          const user = new PreviewUser(page);
+          await user.holdPhone(size);
+          await tour(user, async (name) => {
             await page.mouse.move(0, 0);
             await page.waitForTimeout(SETTLE_MS);
-            await page.screenshot({ path: `.build/screens/${viewport.width}/${name}.png` });
+            await page.screenshot({ path: `.build/screens/${size.width}/${name}.png` });
           });
           await page.close();
         }),
@@ -47,7 +52,7 @@ async function photographTours(): Promise<void> {
 }
 
 async function composeGuidePictures(): Promise<void> {
-  const [{ width, height }] = SCREEN_SIZES;
+  const { width, height } = PHONE;
   mkdirSync('docs/images', { recursive: true });
   for (const [picture, screens] of Object.entries(GUIDE_PICTURES)) {
     const size = { width: GAP + screens.length * (width + GAP), height: height + 2 * GAP };
@@ -65,4 +70,4 @@ async function composeGuidePictures(): Promise<void> {
 }
 
 if (!process.argv.includes('--no-build')) buildPreview();
-void photographTours().then(composeGuidePictures);
+void photographTours().then(named.length > 0 ? undefined : composeGuidePictures);

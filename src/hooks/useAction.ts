@@ -1,4 +1,5 @@
-import { useCallback, useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useRef, useState } from 'react';
 
 import { explain, type Failure } from '../domain/errors';
 import { haptics } from '../feedback/haptics';
@@ -11,10 +12,15 @@ export interface Action {
   clearFailure: () => void;
 }
 
-export function useAction(): Action {
+/** A failure ends when its screen is left, or when the `subject` that it was about changes. */
+export function useAction(subject?: unknown): Action {
+  const navigation = useContext(NavigationContext);
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
+  const clearFailure = useCallback(() => setFailure(null), []);
+  useEffect(() => clearFailure, [subject, clearFailure]);
+  useEffect(() => navigation?.addListener('blur', clearFailure), [navigation, clearFailure]);
 
   const run = useCallback<Action['run']>((task, otherwise) => {
     if (running.current) return;
@@ -32,5 +38,5 @@ export function useAction(): Action {
       });
   }, []);
 
-  return { busy, failure, run, clearFailure: useCallback(() => setFailure(null), []) };
+  return { busy, failure, run, clearFailure };
 }

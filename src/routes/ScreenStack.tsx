@@ -1,14 +1,17 @@
 import {
   NavigationContainer,
+  createNavigationContainerRef,
   type InitialState,
+  type NavigationContainerRefWithCurrent,
   type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import type { RouteParams } from './routeParams';
 import type { ScreenTable } from './screens';
-import { ToastHost } from '../feedback/ToastHost';
+import { createToaster, ToasterContext, type Toaster } from '../feedback/toaster';
 import { navigationTheme } from '../theme/libraryThemes';
 
 const Stack = createNativeStackNavigator();
@@ -19,19 +22,41 @@ interface Props {
   onStateChange?: (state: NavigationState | undefined) => void;
 }
 
+function createContainer(): {
+  container: NavigationContainerRefWithCurrent<RouteParams>;
+  toaster: Toaster;
+} {
+  const container = createNavigationContainerRef<RouteParams>();
+  const toaster = createToaster(() =>
+    container.isReady() ? container.getCurrentRoute()?.key : undefined,
+  );
+  return { container, toaster };
+}
+
 /** A stack with its own history and toasts. Unmounting it leaves nothing of either. */
-export function ScreenStack({ screens, ...history }: Props): ReactElement {
+export function ScreenStack({ screens, initialState, onStateChange }: Props): ReactElement {
   const animation = useReducedMotion() ? 'none' : 'default';
+  const [{ container, toaster }] = useState(createContainer);
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }} {...history}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
+    <ToasterContext value={toaster}>
+      <NavigationContainer
+        ref={container}
+        theme={navigationTheme}
+        documentTitle={{ enabled: false }}
+        initialState={initialState}
+        onStateChange={(state) => {
+          toaster.hideIfLeft();
+          onStateChange?.(state);
+        }}
       >
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component as ComponentType} />
-        ))}
-      </Stack.Navigator>
-      <ToastHost />
-    </NavigationContainer>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
+        >
+          {Object.entries(screens).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component as ComponentType} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ToasterContext>
   );
 }

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { drag, test } from './preview';
+import { SMALL_PHONE } from '../../dev/browser/screenSizes';
 
 test('today is logged as a repeat of yesterday’s four-worker job in two taps', async ({
   veteran,
@@ -79,7 +80,7 @@ test('the money field groups digits without throwing the caret', async ({ user }
 });
 
 test.describe('on a small touch screen', () => {
-  test.use({ hasTouch: true, viewport: { width: 320, height: 568 } });
+  test.use({ hasTouch: true, screenSize: SMALL_PHONE });
 
   test('months of six, four and five weeks are a swipe apart, and each fits', async ({
     veteran,

@@ -2,7 +2,8 @@ import { expect } from '@playwright/test';
 import axe from 'axe-core';
 
 import { test } from './preview';
-import { SCREEN_SIZES, tours } from '../../dev/browser/tours';
+import { SCREEN_SIZES } from '../../dev/browser/screenSizes';
+import { tours } from '../../dev/browser/tours';
 
 /** Text that runs off the screen, and button labels that are cut short. */
 function clippedText() {
@@ -19,33 +20,34 @@ function clippedText() {
     .map((node) => node.textContent);
 }
 
-for (const viewport of SCREEN_SIZES) {
-  test.describe(`at ${viewport.width} wide`, () => {
-    test.use({ viewport });
+async function faultsOn({ page }) {
+  if (!(await page.evaluate('Boolean(window.axe)'))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate('axe.run({ resultTypes: ["violations"] })');
+  return [
+    ...violations
+      .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+      .map(({ id, nodes }) => `${id} ${nodes[0].html.replace(/class=".*?"/g, '')}`),
+    ...(await page.evaluate(clippedText)).map((text) => `"${text}" clips`),
+  ];
+}
 
-    for (const [name, tour] of Object.entries(tours)) {
-      test(`${name}: axe finds nothing serious, and nothing clips`, async ({ open }) => {
-        const user = await open(null);
-        const findings = [];
-        await tour(user, async (screen) => {
-          if (!(await user.page.evaluate('Boolean(window.axe)')))
-            await user.page.evaluate(axe.source);
-          await user.page.waitForTimeout(300);
-          const { violations } = await user.page.evaluate(
-            'axe.run({ resultTypes: ["violations"] })',
-          );
-          const serious = violations.filter(({ impact }) =>
-            ['serious', 'critical'].includes(impact),
-          );
-          findings.push(
-            ...serious.map(
-              ({ id, nodes }) => `${screen}: ${id} ${nodes[0].html.replace(/class=".*?"/g, '')}`,
-            ),
-            ...(await user.page.evaluate(clippedText)).map((text) => `${screen}: "${text}" clips`),
-          );
-        });
-        expect(findings).toEqual([]);
-      });
-    }
+for (const [name, tour] of Object.entries(tours)) {
+  test(`${name}: at each size, axe finds nothing serious and nothing clips`, async ({ open }) => {
+    test.slow();
+    const user = await open(null);
+    const findings = [];
+    await tour(user, async (screen) => {
+      await user.page.waitForTimeout(300);
+      for (const size of SCREEN_SIZES) {
+        await user.holdPhone(size);
+        await user.page.evaluate(
+          'new Promise((done) => requestAnimationFrame(() => setTimeout(done, 30)))',
+        );
+        findings.push(
+          ...(await faultsOn(user)).map((fault) => `${screen} at ${size.width}: ${fault}`),
+        );
+      }
+    });
+    expect(findings).toEqual([]);
   });
 }

@@ -105,9 +105,7 @@ test('at ten photos the strip says so', async ({ user }) => {
 test('a double tap on Delete photo only asks', async ({ veteran }) => {
   await veteran.tap(/January 18,/, /Profit/, 'Photo 1');
   await veteran.sees('1 / 3');
-  await veteran.page.clock.pauseAt(new Date('2027-01-19T01:00:00Z'));
-  await veteran.button('Delete photo').dblclick();
-  await veteran.page.clock.resume();
+  await veteran.doubleTap('Delete photo');
   await veteran.tap('Cancel');
   await veteran.sees('1 / 3');
 });

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { PreviewUser } from '../../dev/browser/PreviewUser';
+import { PHONE } from '../../dev/browser/screenSizes';
 import { TOUR_TIME } from '../../dev/browser/tours';
 import { servePreview } from '../../dev/scripts/previewServer';
 
@@ -12,6 +13,8 @@ export const asFile = (buffer, name = 'photo.jpg') => ({
 
 /** Every test also checks that the console stays clean and that no request leaves the origin. */
 export const test = base.extend({
+  screenSize: [PHONE, { option: true }],
+
   baseURL: async ({ browserName: _browser }, provide) => {
     const server = await servePreview();
     await provide(server.url);
@@ -19,7 +22,7 @@ export const test = base.extend({
   },
 
   /** Opens an address in a new browser profile, on the morning of 19 January 2027. */
-  open: async ({ browser, baseURL }, provide) => {
+  open: async ({ browser, baseURL, screenSize }, provide) => {
     const complaints = [];
     const contexts = [];
     await provide(async (address = '/', time = TOUR_TIME) => {
@@ -37,8 +40,10 @@ export const test = base.extend({
       });
       const page = await context.newPage();
       await page.clock.setSystemTime(time);
+      const user = new PreviewUser(page);
+      await user.holdPhone(screenSize);
       if (address) await page.goto(address);
-      return new PreviewUser(page);
+      return user;
     });
     for (const context of contexts) await context.close();
     expect(complaints).toEqual([]);
@@ -60,7 +65,9 @@ export const test = base.extend({
 });
 
 /** Drags fingers across the screen. Each is [from, to], and each of those [x, y]. */
-export async function drag({ page }: PreviewUser, ...fingers) {
+export async function drag(user: PreviewUser, ...fingers) {
+  const { page } = user;
+  await user.waitForShield();
   const browser = await page.context().newCDPSession(page);
   const STEPS = 8;
   for (let step = 0; step <= STEPS; step++) {

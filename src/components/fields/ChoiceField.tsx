@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { FieldError } from './FieldError';
 import { layout } from '../../theme/layout';
 import { surfaces } from '../../theme/surfaces';
 import { AreaButton, TapArea } from '../buttons/TapArea';
+import { InView } from '../frames/InView';
 import { Icon, type IconName } from '../Icon';
 
 interface Props {
@@ -19,7 +19,7 @@ interface Props {
 /** Looks like a text field, and opens a picker. */
 export function ChoiceField({ label, value, icon, error, onPress }: Props): ReactElement {
   return (
-    <View style={layout.labelled}>
+    <InView when={error} style={layout.labelled}>
       <AppText variant="label" aria-hidden>
         {label}
       </AppText>
@@ -31,6 +31,6 @@ export function ChoiceField({ label, value, icon, error, onPress }: Props): Reac
         <Icon name={icon} size={18} />
       </TapArea>
       <FieldError message={error} />
-    </View>
+    </InView>
   );
 }

@@ -14,6 +14,7 @@ import { characterCount, cleanLine, cleanText, groupDigits } from '../../domain/
 import { layout } from '../../theme/layout';
 import { colors, radii, sizes } from '../../theme/tokens';
 import { fontScaleLimits } from '../../theme/typography';
+import { InView } from '../frames/InView';
 
 type InputProps = Omit<TextInputProps, 'style' | 'selectionColor' | 'cursorColor' | 'maxLength'>;
 
@@ -57,7 +58,7 @@ export function Field(props: FieldProps): ReactElement {
   const counter = counterFor(props);
 
   return (
-    <View style={[layout.labelled, fill && layout.fill]}>
+    <InView when={focused && error} style={[layout.labelled, fill && layout.fill]}>
       {!hideLabel && (
         <View style={layout.row}>
           <AppText variant="label" style={layout.fill} aria-hidden>
@@ -105,7 +106,7 @@ export function Field(props: FieldProps): ReactElement {
       </View>
       <FieldError message={error} />
       {hint !== undefined && <AppText variant="caption">{hint}</AppText>}
-    </View>
+    </InView>
   );
 }
 

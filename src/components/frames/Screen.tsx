@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -9,6 +9,9 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Glow } from './Glow';
+import { useTapShield } from '../../feedback/TapShield';
+import { ToastSlot, ToastSpacer } from '../../feedback/ToastSlot';
+import { ScrollAreaContext } from '../../hooks/useScrollIntoView';
 import { layout } from '../../theme/layout';
 import { colors, sizes } from '../../theme/tokens';
 
@@ -31,7 +34,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Owns safe areas, scrolling and the keyboard for every screen. */
+/** Owns safe areas, scrolling, the keyboard and the toast's place for every screen. */
 export function Screen({
   header,
   footer,
@@ -49,14 +52,22 @@ export function Screen({
   useEffect(() => {
     if (subject) scroller.current?.scrollTo({ y: 0, animated: false });
   }, [subject]);
-  const actions = footer ? (
-    <View
-      style={[layout.column, styles.footer]}
-      onLayout={(event) => setActionsHeight(event.nativeEvent.layout.height)}
-    >
-      {footer}
-    </View>
-  ) : null;
+  const area = useMemo(() => ({ scrollView: () => scroller.current, underKeyboard: true }), []);
+  useTapShield();
+
+  const actions = (
+    <>
+      <ToastSlot />
+      {footer && (
+        <View
+          style={[layout.column, styles.footer]}
+          onLayout={(event) => setActionsHeight(event.nativeEvent.layout.height)}
+        >
+          {footer}
+        </View>
+      )}
+    </>
+  );
 
   return (
     <View style={[styles.page, dark && styles.dark]}>
@@ -79,7 +90,10 @@ export function Screen({
               style={layout.fill}
               contentContainerStyle={styles.grow}
             >
-              <View style={[layout.column, layout.stack, styles.content]}>{children}</View>
+              <View style={[layout.column, layout.stack, styles.content]}>
+                <ScrollAreaContext value={area}>{children}</ScrollAreaContext>
+              </View>
+              <ToastSpacer />
             </KeyboardAwareScrollView>
             <KeyboardStickyView offset={{ opened: bottom }}>{actions}</KeyboardStickyView>
           </>

@@ -5,6 +5,7 @@ import type { Failure } from '../../domain/errors';
 import { layout } from '../../theme/layout';
 import { colors, radii } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { InView } from '../frames/InView';
 import { Icon, type IconName } from '../Icon';
 
 interface Props {
@@ -16,10 +17,14 @@ interface Props {
   children?: ReactNode;
 }
 
+/** It scrolls into sight, since a refusal that is not seen looks like a tap that did nothing. */
 export function Notice({ says, tone = 'loss', icon, children }: Props): ReactElement | null {
   if (!says) return null;
   return (
-    <View style={[styles.notice, { backgroundColor: colors[`${tone}Wash`] }]}>
+    <InView
+      when={says.message + (says.detail ?? '')}
+      style={[styles.notice, { backgroundColor: colors[`${tone}Wash`] }]}
+    >
       <View style={layout.row} role="alert" aria-live="polite" accessible>
         {icon && <Icon name={icon} color={tone} size={20} />}
         <View style={layout.fill}>
@@ -34,7 +39,7 @@ export function Notice({ says, tone = 'loss', icon, children }: Props): ReactEle
         </View>
       </View>
       {children}
-    </View>
+    </InView>
   );
 }
 

@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet, type ScrollView } from 'react-native';
 
+import { ToastSpacer } from '../../feedback/ToastSlot';
+import { ScrollAreaContext } from '../../hooks/useScrollIntoView';
 import { layout } from '../../theme/layout';
 import { sizes } from '../../theme/tokens';
 
@@ -21,19 +23,28 @@ export function RowList<Row extends { id: string }>({
   empty,
   onEndReached,
 }: Props<Row>): ReactElement {
+  const list = useRef<FlatList<Row>>(null);
+  const area = useMemo(
+    () => ({ scrollView: () => list.current?.getNativeScrollRef() as ScrollView | undefined }),
+    [],
+  );
   return (
-    <FlatList
-      testID="rows"
-      data={rows}
-      keyExtractor={(row) => row.id}
-      renderItem={({ item }) => renderRow(item)}
-      ListHeaderComponent={header}
-      ListEmptyComponent={rows && empty}
-      onEndReached={onEndReached}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layout.column, styles.content]}
-    />
+    <ScrollAreaContext value={area}>
+      <FlatList
+        ref={list}
+        testID="rows"
+        data={rows}
+        keyExtractor={(row) => row.id}
+        renderItem={({ item }) => renderRow(item)}
+        ListHeaderComponent={header}
+        ListEmptyComponent={rows && empty}
+        ListFooterComponent={ToastSpacer}
+        onEndReached={onEndReached}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[layout.column, styles.content]}
+      />
+    </ScrollAreaContext>
   );
 }
 

@@ -1,16 +1,17 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { Animated, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTapShield } from '../../feedback/TapShield';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useMotion } from '../../hooks/useMotion';
+import { ScrollAreaContext } from '../../hooks/useScrollIntoView';
 import { layout } from '../../theme/layout';
 import { colors, radii, sizes } from '../../theme/tokens';
 import { AppText } from '../AppText';
 
 const RISE = 40;
-const DOUBLE_TAP_MS = 300;
 
 interface Props {
   title: string;
@@ -43,13 +44,9 @@ export function Sheet({
     if (!takesInput) Keyboard.dismiss();
   }, [takesInput]);
 
-  // The second half of a double tap must not answer a question that has not been read.
-  const [shielded, setShielded] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setShielded(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const scroller = useRef<ScrollView>(null);
+  const area = useMemo(() => ({ scrollView: () => scroller.current }), []);
+  useTapShield(title);
   useAndroidBack(onClose);
 
   return (
@@ -72,6 +69,7 @@ export function Sheet({
           ]}
         >
           <ScrollView
+            ref={scroller}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
             tabIndex={0}
@@ -86,12 +84,11 @@ export function Sheet({
                 </AppText>
               )}
             </View>
-            {children}
+            <ScrollAreaContext value={area}>{children}</ScrollAreaContext>
           </ScrollView>
           {actions && <View style={[layout.wrap, styles.actions]}>{actions}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-      {shielded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { NewPasswordFields } from '../../components/fields/NewPasswordFields';
 import { PhoneField } from '../../components/fields/PhoneField';
 import { Sheet } from '../../components/sheets/Sheet';
 import { passwordResetRules } from '../../domain/formRules';
-import { showToast } from '../../feedback/toast';
+import { useToaster } from '../../feedback/toaster';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 
@@ -17,6 +17,7 @@ interface Props {
 
 export function RestoredSheet({ offersNewPassword, onDone }: Props): ReactElement {
   const { owner, backup } = useServices();
+  const toaster = useToaster();
   const [resetting, setResetting] = useState(false);
   const [values, setValues] = useState({ phone: '', password: '', confirmation: '' });
   const form = useForm(passwordResetRules, values, setValues);
@@ -24,8 +25,8 @@ export function RestoredSheet({ offersNewPassword, onDone }: Props): ReactElemen
   const reset = (): void =>
     form.submit(async () => {
       await owner.resetPasswordAfterRestore(values);
-      showToast('Password changed');
       onDone();
+      toaster.show('Password changed');
     });
 
   if (resetting && offersNewPassword) {

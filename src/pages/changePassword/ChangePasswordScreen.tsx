@@ -4,21 +4,22 @@ import { NewPasswordFields } from '../../components/fields/NewPasswordFields';
 import { PasswordField } from '../../components/fields/PasswordField';
 import { ProofFormScreen } from '../../components/frames/ProofFormScreen';
 import { passwordChangeRules } from '../../domain/formRules';
-import { showToast } from '../../feedback/toast';
+import { useToaster } from '../../feedback/toaster';
 import { useForm } from '../../hooks/useForm';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
 
 export function ChangePasswordScreen(): ReactElement {
   const { owner } = useServices();
+  const toaster = useToaster();
   const goBack = useGoBack();
   const [values, setValues] = useState({ current: '', password: '', confirmation: '' });
   const form = useForm(passwordChangeRules, values, setValues);
   const save = (): void =>
     form.submit(async () => {
       await owner.changePassword(values);
-      showToast('Password changed');
       goBack();
+      toaster.show('Password changed');
     });
 
   return (

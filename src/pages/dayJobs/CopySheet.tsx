@@ -6,7 +6,7 @@ import { DatePicker } from '../../components/calendar/DatePicker';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import type { Job, WorkDate } from '../../domain/records';
 import { countOf } from '../../domain/text';
-import { showToast } from '../../feedback/toast';
+import { useToaster } from '../../feedback/toaster';
 import { useServices } from '../../hooks/useServices';
 
 interface Props {
@@ -17,6 +17,7 @@ interface Props {
 
 export function CopySheet({ job, sheet, openSheet }: Props): ReactElement {
   const { jobs } = useServices();
+  const toaster = useToaster();
   const { dates = [], withIncome = false } = sheet;
   const chosen = countOf(dates.length, 'date');
   const toggle = (date: WorkDate): void =>
@@ -36,7 +37,7 @@ export function CopySheet({ job, sheet, openSheet }: Props): ReactElement {
       disabled={dates.length === 0}
       onConfirm={async () => {
         await jobs.copy(job.id, dates, withIncome);
-        showToast(`Copied to ${chosen}`);
+        toaster.show(`Copied to ${chosen}`);
       }}
       onClose={() => openSheet(null)}
     >

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/rows/ListRow';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { Sheet } from '../../components/sheets/Sheet';
 import { countOf } from '../../domain/text';
-import { showToast } from '../../feedback/toast';
+import { useToaster } from '../../feedback/toaster';
 import { useServices } from '../../hooks/useServices';
 import type { DayView } from '../../services/jobs/LedgerService';
 
@@ -32,6 +32,7 @@ export function JobSheet({
   onDiscard,
 }: Props): ReactElement | null {
   const { jobs } = useServices();
+  const toaster = useToaster();
   const job = day.jobs.find(({ id }) => id === sheet.jobId);
   const close = (): void => openSheet(null);
   const photos = countOf(photoCount, 'photo');
@@ -60,7 +61,7 @@ export function JobSheet({
         onConfirm={async () => {
           await jobs.remove(job.id);
           show(job.workDate);
-          showToast('Job deleted');
+          toaster.show('Job deleted');
         }}
         onClose={close}
       />

@@ -5,7 +5,7 @@ import { DatePicker } from '../../components/calendar/DatePicker';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { formatDate } from '../../domain/dates';
 import type { Job } from '../../domain/records';
-import { showToast } from '../../feedback/toast';
+import { useToaster } from '../../feedback/toaster';
 import { useServices } from '../../hooks/useServices';
 
 interface Props {
@@ -17,6 +17,7 @@ interface Props {
 
 export function MoveSheet({ job, sheet, openSheet, show }: Props): ReactElement {
   const { jobs } = useServices();
+  const toaster = useToaster();
   const target = sheet.dates?.[0] ?? job.workDate;
   const chosen = target !== job.workDate;
   return (
@@ -29,7 +30,7 @@ export function MoveSheet({ job, sheet, openSheet, show }: Props): ReactElement 
       onConfirm={async () => {
         await jobs.move(job.id, target);
         show(target, job.id);
-        showToast(`Moved to ${formatDate(target, 'plain')}`);
+        toaster.show(`Moved to ${formatDate(target, 'plain')}`);
       }}
       onClose={() => openSheet(null)}
     >

@@ -9,7 +9,7 @@ import { Notice } from '../../components/notices/Notice';
 import { formatDate } from '../../domain/dates';
 import type { LoggedJob, WorkDate } from '../../domain/records';
 import { countOf } from '../../domain/text';
-import { showToast } from '../../feedback/toast';
+import { useToaster } from '../../feedback/toaster';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { layout } from '../../theme/layout';
@@ -22,13 +22,14 @@ interface Props {
 
 export function RepeatOffer({ job, date, show }: Props): ReactElement {
   const { jobs } = useServices();
+  const toaster = useToaster();
   const { run, busy, failure } = useAction();
   const [withIncome, setWithIncome] = useState(false);
   const workers = job.crew.filter((member) => member.workerId !== null).length;
   const repeat = (): void =>
     run(async () => {
       show(date, await jobs.repeat(job.id, date, withIncome));
-      showToast('Job repeated');
+      toaster.show('Job repeated');
     });
 
   return (

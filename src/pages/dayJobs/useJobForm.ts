@@ -6,7 +6,7 @@ import { explain, type Failure } from '../../domain/errors';
 import { jobRules } from '../../domain/formRules';
 import { differsFrom, inputFor } from '../../domain/jobInput';
 import type { Job, JobInput } from '../../domain/records';
-import { showToast } from '../../feedback/toast';
+import { useToaster } from '../../feedback/toaster';
 import { useForm, type Form } from '../../hooks/useForm';
 import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServices } from '../../hooks/useServices';
@@ -27,6 +27,7 @@ const DRAFT_NOT_KEPT = {
 
 export function useJobForm({ slot, selected, draft }: DayView, show: ShowDay): JobForm {
   const { jobs } = useServices();
+  const toaster = useToaster();
   const [typed, setTyped] = useRetainedState<{ jobId: string; input: JobInput } | null>(
     'typed',
     null,
@@ -70,8 +71,8 @@ export function useJobForm({ slot, selected, draft }: DayView, show: ShowDay): J
     // A double tap's second save changes nothing, and must not take the Undo away.
     if (outcome.change === 'overwrote') overwritten.current = outcome.previous;
     const previous = overwritten.current;
-    if (previous) showToast('Job changed', () => undo(previous));
-    else showToast('Job saved');
+    if (previous) toaster.show('Job changed', () => undo(previous));
+    else toaster.show('Job saved');
     setDraftFailure(null);
     Keyboard.dismiss();
   };

@@ -6,7 +6,7 @@ import { PhoneField } from '../../components/fields/PhoneField';
 import { LoadingScreen } from '../../components/frames/LoadingScreen';
 import { ProofFormScreen } from '../../components/frames/ProofFormScreen';
 import { ownerEditRules } from '../../domain/formRules';
-import { showToast } from '../../feedback/toast';
+import { useToaster } from '../../feedback/toaster';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -18,6 +18,7 @@ const TITLE = 'Your details';
 
 function OwnerForm({ saved }: { saved: OwnerDetails }): ReactElement {
   const { owner } = useServices();
+  const toaster = useToaster();
   const [details, setDetails] = useRetainedState('details', saved);
   const [password, setPassword] = useState('');
   const values = useMemo(() => ({ ...details, current: password }), [details, password]);
@@ -29,8 +30,8 @@ function OwnerForm({ saved }: { saved: OwnerDetails }): ReactElement {
   const save = (): void =>
     form.submit(async () => {
       await owner.edit(values);
-      showToast('Details saved');
       guard.leave();
+      toaster.show('Details saved');
     });
 
   return (

@@ -25,7 +25,7 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>): Rea
   const service = useServices().statistics;
   const statistics = useStatistics();
   const { period, pages } = statistics;
-  const printing = useAction();
+  const printing = useAction(period);
   const [end, pickEnd] = useRetainedState<keyof Period | null>('picking', null);
 
   return (

@@ -11,7 +11,7 @@ import { Icon } from '../../components/Icon';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { LIMITS, workerRules } from '../../domain/formRules';
 import { countOf } from '../../domain/text';
-import { showToast } from '../../feedback/toast';
+import { useToaster } from '../../feedback/toaster';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -22,6 +22,7 @@ import type { WorkerView } from '../../services/WorkerService';
 
 function WorkerForm({ id, worker, jobCount }: WorkerView & { id: string }): ReactElement {
   const { workers } = useServices();
+  const toaster = useToaster();
   const saved = { name: worker?.name ?? '', contact: worker?.contact ?? '' };
   const [values, setValues] = useRetainedState('values', saved);
   const [deleting, setDeleting] = useRetainedState('deleting', false);
@@ -29,8 +30,8 @@ function WorkerForm({ id, worker, jobCount }: WorkerView & { id: string }): Reac
   const guard = useLeaveGuard(values.name !== saved.name || values.contact !== saved.contact);
 
   const finish = (message: string): void => {
-    showToast(message);
     guard.leave();
+    toaster.show(message);
   };
   const save = (): void =>
     form.submit(() => workers.save(id, values).then(() => finish('Worker saved')));
