@@ -10,7 +10,7 @@ async function emptyLog(user: PreviewUser, stop: Stop): Promise<void> {
   await user.page.goto('/?camera=blocked');
   await user.sees('Set up your log');
   await stop('setup');
-  await user.fill({ Password: 'abcd', 'Confirm password': 'abx', 'Mobile number': '+82 10' });
+  await user.fill({ Password: 'abcd', 'Confirm password': 'abx', 'Mobile number': '+84 91' });
   await stop('setup-mistakes');
   await user.tap('Backup / Restore');
   await user.pickFiles('Restore', NOT_A_FILE);
@@ -35,7 +35,7 @@ async function emptyLog(user: PreviewUser, stop: Stop): Promise<void> {
   await user.tap('Add photo', 'Camera');
   await stop('camera-denied');
   await user.pickFiles('Album', NOT_A_FILE);
-  await user.fill({ Income: '18만' });
+  await user.fill({ Income: '18만5천' });
   await user.tap('Add (Modify)');
   await user.button('Leave it out').scrollIntoViewIfNeeded();
   await stop('day-mistakes');

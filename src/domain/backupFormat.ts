@@ -2,8 +2,8 @@ import moment from 'moment';
 import { object, type ObjectShape } from 'yup';
 
 import { FIRST_YEAR, isWorkDate, LAST_YEAR } from './dates';
-import { storedText, storedWon, wholeNumber } from './fieldRules';
-import { documentRules, jobRules, LIMITS, ownerRules, workerName, workerRules } from './formRules';
+import { storedName, storedText, storedWon, wholeNumber } from './fieldRules';
+import { documentRules, jobRules, LIMITS, ownerRules, workerRules } from './formRules';
 import { JPEG_SIGNATURE } from './jpeg';
 import { roundsOf } from './passwordHash';
 import type { Job, Participant, Photo, Profile, TextDocument, Worker } from './records';
@@ -45,6 +45,7 @@ const lowerCase = storedText((text) => text.toLowerCase());
 const uuid = lowerCase.matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'This is not a UUID');
 const dated = { id: uuid, createdAt: instant, updatedAt: instant } satisfies ObjectShape;
 const count = wholeNumber(0);
+const personName = storedName(LIMITS.personName);
 
 export const backupHeadRules = object({ createdAt: instant });
 
@@ -57,6 +58,7 @@ export const backupCountRules: Rules<Counts> = object({
 });
 
 export const backupProfileRules: Rules<Profile> = ownerRules.shape({
+  name: personName,
   passwordHash: lowerCase.test({
     message: 'This is not a password hash of 1,000 to 100,000 rounds',
     test: (hash) => roundsOf(hash) >= 1_000 && roundsOf(hash) <= 100_000,
@@ -67,9 +69,10 @@ export const backupProfileRules: Rules<Profile> = ownerRules.shape({
 
 /** The forms' own rules, plus the fields that the app fills in. A file location is never read. */
 export const backupRecordRules: { [List in ListName]: Rules<Omit<ListedRecord[List], 'file'>> } = {
-  workers: workerRules.shape(dated),
+  workers: workerRules.shape({ ...dated, name: personName }),
   jobs: jobRules.shape({
     ...dated,
+    name: storedName(LIMITS.jobName),
     income: storedWon(LIMITS.income),
     workDate: storedText().test({
       message: `This is not a YYYY-MM-DD date from ${FIRST_YEAR} to ${LAST_YEAR}`,
@@ -87,7 +90,7 @@ export const backupRecordRules: { [List in ListName]: Rules<Omit<ListedRecord[Li
     id: uuid,
     jobId: uuid,
     workerId: uuid.nullable(),
-    workerNameSnapshot: workerName,
+    workerNameSnapshot: personName,
     laborCost: storedWon(LIMITS.laborCost),
   }),
   documents: documentRules.shape(dated),

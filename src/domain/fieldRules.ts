@@ -1,7 +1,14 @@
 import { number, string, type NumberSchema, type StringSchema } from 'yup';
 
-import { formatWon, parseWon, whyNotWon } from './money';
-import { characterCount, cleanLine, cleanText, groupDigits } from './text';
+import { formatWon, isUnfinishedWon, parseWon, whyNotWon } from './money';
+import {
+  characterCount,
+  cleanLine,
+  cleanText,
+  groupDigits,
+  isBlank,
+  withoutInvisibles,
+} from './text';
 import { UNFINISHED } from './validation';
 
 /** Works on the original value, so that a number in a backup is refused and not turned to text. */
@@ -27,7 +34,12 @@ export const paragraphs = (limit: number): StringSchema<string> => limitedText(c
 export const optionalLine = (limit: number): StringSchema<string> => limitedText(cleanLine, limit);
 
 export function requiredLine(limit: number, whenEmpty: string): StringSchema<string> {
-  return optionalLine(limit).test(UNFINISHED, whenEmpty, (text) => text !== '');
+  return optionalLine(limit).test(UNFINISHED, whenEmpty, (text) => !isBlank(text));
+}
+
+/** A name in a backup. Bandal 1.0 took one with nothing visible in it, so that must still open. */
+export function storedName(limit: number): StringSchema<string> {
+  return optionalLine(limit).min(1, 'This is empty');
 }
 
 export function wholeNumber(least: number): NumberSchema<number> {
@@ -46,8 +58,13 @@ export function storedWon(most: number): NumberSchema<number> {
 
 export function typedWon(most: number): NumberSchema<number> {
   return storedWon(most)
-    .transform((_cast, typed: string) => parseWon(typed) ?? NaN)
-    .typeError(({ originalValue }: { originalValue: string }) => whyNotWon(originalValue));
+    .transform((_cast, typed: string) => parseWon(typed) ?? 0)
+    .test((_amount, context) => {
+      const typed = context.originalValue as string;
+      if (parseWon(typed) !== null) return true;
+      const type = isUnfinishedWon(typed) ? UNFINISHED : 'format';
+      return context.createError({ type, message: whyNotWon(typed) });
+    });
 }
 
 export const newPassword = limitedText((text) => text.normalize('NFC'), 20).test(
@@ -71,14 +88,18 @@ export const givenPassword = storedText().test(
   (text) => text !== '',
 );
 
-/** Contacts apps copy numbers with typographic hyphens and invisible direction marks. */
+/** Without the punctuation that contacts apps add, and with Korea's +82 as the leading 0. */
 export function phoneDigits(text: string): string {
-  return text.normalize('NFKC').replace(/[\s\-\u2010-\u2015\u2212\u200B-\u200F\u202A-\u202E]/g, '');
+  return withoutInvisibles(text)
+    .normalize('NFKC')
+    .replace(/[\s\p{Dash}.()[\]]/gu, '')
+    .replace(/^\+820?/, '0');
 }
 
 export const mobileNumber = storedText(phoneDigits).test((digits, { createError }) => {
   if (digits.includes('+')) {
-    return createError({ message: 'Leave out the country code, like 010-1234-5678' });
+    const type = '+82'.startsWith(digits) ? UNFINISHED : 'country';
+    return createError({ type, message: 'Leave out the country code, like 010-1234-5678' });
   }
   const type = /^\d{0,9}$/.test(digits) ? UNFINISHED : 'format';
   return (

@@ -37,9 +37,10 @@ export const ownerEditRules = ownerRules.concat(passwordRules);
 export const passwordChangeRules = passwordRules.concat(chosenPassword);
 export const passwordResetRules = phoneRules.concat(chosenPassword);
 
-export const workerName = requiredLine(LIMITS.personName, 'Enter the worker’s name');
-
-export const workerRules = object({ name: workerName, contact: optionalLine(LIMITS.contact) });
+export const workerRules = object({
+  name: requiredLine(LIMITS.personName, 'Enter the worker’s name'),
+  contact: optionalLine(LIMITS.contact),
+});
 
 export const jobRules = object({
   name: requiredLine(LIMITS.jobName, 'Enter a job name'),

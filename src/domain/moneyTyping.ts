@@ -4,6 +4,8 @@ import { groupDigits } from './text';
 export interface TypedAmount {
   text: string;
   caret: number;
+  /** Where the selected text starts, if there is any. It ends at the caret. */
+  selectionStart?: number;
 }
 
 const digitsOf = (text: string): string => text.replace(/\D/g, '');
@@ -14,6 +16,7 @@ function locateEdit(
   text: string,
 ): Record<'head' | 'removed' | 'inserted' | 'tail', string> {
   const old = before.text;
+  const selectionStart = before.selectionStart ?? Infinity;
   const shortest = Math.min(old.length, text.length);
   const longestTail = Math.min(shortest, old.length - before.caret);
   let tail = 0;
@@ -23,7 +26,7 @@ function locateEdit(
     tail < old.length - before.caret;
   if (forwardDelete) tail = old.length - before.caret - 1;
   let head = 0;
-  while (head < shortest - tail && old[head] === text[head]) head++;
+  while (head < Math.min(shortest - tail, selectionStart) && old[head] === text[head]) head++;
   return {
     head: text.slice(0, head),
     removed: old.slice(head, old.length - tail),
@@ -49,16 +52,27 @@ export function regroupAmount(before: TypedAmount, text: string): TypedAmount {
   const { head, removed, inserted, tail } = locateEdit(before, text);
   const asItCame = { text, caret: text.length - tail.length };
 
-  if (inserted.length > 1) {
-    const pasted = parseWon(text);
-    if (!Number.isSafeInteger(pasted) || text.trim() === '') return asItCame;
-    const digits = String(pasted);
+  const wasGrouped = before.text === groupDigits(digitsOf(before.text));
+  const selected = before.selectionStart !== undefined;
+  const onlyDigits = /^[\d,]{0,30}$/.test(text);
+
+  // A quick thumb adds its digit before the phone has taken the last regrouping.
+  const outran = /\d$/.test(text) && digitsOf(text).slice(0, -1) === digitsOf(before.text);
+  if (wasGrouped && onlyDigits && outran && !selected && tail === '')
+    return grouped(digitsOf(text), '');
+
+  if (inserted.length > 1 || (!wasGrouped && /^\d+$/.test(text))) {
+    const amount = parseWon(text);
+    if (!Number.isSafeInteger(amount) || text.trim() === '') return asItCame;
+    const digits = String(amount);
     const split = Math.max(0, digits.length - digitsOf(tail).length);
     return grouped(digits.slice(0, split), digits.slice(split));
   }
 
-  if (!/^[\d,]{0,30}$/.test(text)) return asItCame;
-  if (removed !== ',' || inserted !== '') return grouped(digitsOf(head + inserted), digitsOf(tail));
+  // Only the field's own commas may move. One that was typed could part two numbers.
+  if (!wasGrouped || !onlyDigits || inserted === ',') return asItCame;
+  if (removed !== ',' || inserted !== '' || selected)
+    return grouped(digitsOf(head + inserted), digitsOf(tail));
   // Deleting a comma would only put it back, so the digit beyond it goes.
   return before.caret > head.length
     ? grouped(digitsOf(head).slice(0, -1), digitsOf(tail))

@@ -22,6 +22,20 @@ export function cleanLine(text: string): string {
     .trim();
 }
 
+/** Banking and contacts apps wrap what they copy in direction marks, soft hyphens and the like. */
+export function withoutInvisibles(text: string): string {
+  return text.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
+}
+
+export function isBlank(text: string): boolean {
+  return withoutInvisibles(text).trim() === '';
+}
+
+/** Equal for two ways to type one name. Accents count, since Hùng and Hưng are two people. */
+export function nameKey(name: string): string {
+  return withoutInvisibles(name).normalize('NFKC').toLowerCase().replace(/\s/g, '');
+}
+
 export function characterCount(text: string): number {
   return text.replace(SURROGATES, '.').length;
 }

@@ -13,6 +13,8 @@ const setup = (typed) => ({
 
 test.each([
   [{ name: '   ' }, 'Enter your name', true],
+  [{ name: '\u3164' }, 'Enter your name', true],
+  [{ name: '\u200B \u2060' }, 'Enter your name', true],
   [{ name: '가'.repeat(31) }, 'Use at most 30 characters', false],
   [{ password: 'abc' }, 'Use 4 to 20 characters', true],
   [{ password: 'a'.repeat(21) }, 'Use at most 20 characters', false],
@@ -20,19 +22,27 @@ test.each([
   [{ confirmation: 'other' }, 'Passwords do not match', false],
   [{ phone: '010-123' }, 'Use 10 or 11 digits', true],
   [{ phone: '010123456789' }, 'Use 10 or 11 digits', false],
-  [{ phone: '+82 10 1234 5678' }, 'Leave out the country code', false],
+  [{ phone: '+8' }, 'Leave out the country code', true],
+  [{ phone: '+84 91 234 5678' }, 'Leave out the country code', false],
 ])('setup with %j says "%s"', (typed, message, unfinished) => {
   expect(problemsWith(setupRules, setup(typed))).toEqual([
     { field: Object.keys(typed)[0], message: expect.stringContaining(message), unfinished },
   ]);
 });
 
-test.each(['010 1234 5678', '０１０－１２３４－５６７８', '\u202D010\u20111234\u20115678\u202C'])(
-  '%j is stored as digits',
-  (phone) => {
-    expect(accept(setupRules, setup({ phone })).phone).toBe('01012345678');
-  },
-);
+test.each([
+  '010 1234 5678',
+  '\u2068010-1234-5678\u2069',
+  '010\u00AD1234\u00AD5678',
+  '+82 10-1234-5678',
+  '+82 (0)10 1234 5678',
+  '010.1234.5678',
+  '(010) 1234−5678',
+  '０１０－１２３４－５６７８',
+  '\u202D010\u20111234\u20115678\u202C',
+])('%j is stored as digits', (phone) => {
+  expect(accept(setupRules, setup({ phone })).phone).toBe('01012345678');
+});
 
 test('names are trimmed and passwords are not', () => {
   expect(accept(setupRules, setup({ name: ' 민 ', password: ' ab ' }))).toMatchObject({

@@ -190,3 +190,13 @@ test('a photo that lands while the images are written leaves the backup as it be
   expect(recordsOn(fresh.phone)).toEqual(before);
   expect(leftoversOn(app.phone)).toEqual([]);
 });
+
+test('names with nothing visible, which Bandal 1.0 stored, still restore', async () => {
+  const phone = await ownedPhone({ jobs: 1 });
+  for (const table of ['profile', 'workers', 'jobs'])
+    phone.sql(`UPDATE ${table} SET name = char(0x3164)`);
+  phone.sql('UPDATE participants SET worker_name_snapshot = char(0x200B)');
+  const moved = await launch(new TestPhone());
+  await restore(moved, await backUp(await launch(phone)));
+  expect(moved.phone.sql('SELECT name FROM jobs')).toEqual([{ name: '\u3164' }]);
+});

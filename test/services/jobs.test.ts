@@ -1,7 +1,7 @@
 import { crewNames } from '../../src/domain/crew';
 import { addJob, addWorker, launch, TODAY, unlocked } from '../support/runningApp';
 
-const TYPED = { name: '욕실', details: 'Half a thought', income: '18만' };
+const TYPED = { name: '욕실', details: 'Half a thought', income: '18만5천' };
 
 test('a draft survives a kill exactly as typed, and counts nowhere', async () => {
   const first = await unlocked();

@@ -6,7 +6,7 @@ import { regroupAmount } from '../../domain/moneyTyping';
 import { fontScaleLimits } from '../../theme/typography';
 
 export function MoneyField({ value, onChangeText, ...rest }: FieldProps): ReactElement {
-  const caret = useRef<number | null>(null);
+  const selected = useRef({ start: Infinity, end: Infinity });
   // A phone first reports the caret of the ungrouped text, and iOS never reports ours.
   const staleReportDue = useRef(false);
   const [selection, setSelection] = useState<FieldProps['selection']>();
@@ -22,9 +22,11 @@ export function MoneyField({ value, onChangeText, ...rest }: FieldProps): ReactE
   }, [selection]);
 
   const regroup = (text: string): void => {
-    const before = { text: value, caret: Math.min(caret.current ?? Infinity, value.length) };
-    const after = regroupAmount(before, text);
-    caret.current = after.caret;
+    const { start, end } = selected.current;
+    const caret = Math.min(end, value.length);
+    const selectionStart = start < caret ? start : undefined;
+    const after = regroupAmount({ text: value, caret, selectionStart }, text);
+    selected.current = { start: after.caret, end: after.caret };
     staleReportDue.current = after.text !== text;
     if (after.text !== text) setSelection({ start: after.caret, end: after.caret });
     onChangeText(after.text);
@@ -36,7 +38,7 @@ export function MoneyField({ value, onChangeText, ...rest }: FieldProps): ReactE
       onChangeText={regroup}
       selection={selection}
       onSelectionChange={(event) => {
-        if (!staleReportDue.current) caret.current = event.nativeEvent.selection.end;
+        if (!staleReportDue.current) selected.current = event.nativeEvent.selection;
         staleReportDue.current = false;
       }}
       keyboardType="number-pad"
