@@ -8,9 +8,11 @@ import { Bandal } from '../../src/Bandal';
 import { installSampleLog } from '../sample/installSampleLog';
 
 const device = createBrowserDevice();
-const { sampleJobs: jobs, seed } = settings;
+const { sampleJobs: jobs, samplePhotos: photos, sampleWorkers: workers, seed } = settings;
 const prepared =
-  jobs === null ? null : installSampleLog(device, { jobs, seed, photos: 9, jpegOf: drawSitePhoto });
+  jobs === null
+    ? null
+    : installSampleLog(device, { jobs, seed, photos, workers, jpegOf: drawSitePhoto });
 
 export default function PreviewApp(): ReactElement | null {
   const [ready, setReady] = useState(prepared === null);

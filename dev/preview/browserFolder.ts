@@ -47,15 +47,22 @@ export function browserFolder(root: string): BrowserFolder {
   const putFrom = async (uri: string, path: string): Promise<void> =>
     put(path, await (await fetch(uri)).blob());
 
+  function addressOf(path: string, file: File): string {
+    const uri = addresses.get(path) ?? URL.createObjectURL(file);
+    addresses.set(path, uri);
+    fileNames.set(uri, file.name);
+    return uri;
+  }
+
   return {
     put,
     locate: async (path) => {
       const file = await fileAt(path).catch(orNull);
-      if (file === null) return null;
-      const uri = addresses.get(path) ?? URL.createObjectURL(file);
-      addresses.set(path, uri);
-      fileNames.set(uri, file.name);
-      return uri;
+      return file && addressOf(path, file);
+    },
+    copyIn: async (sourceUri, path) => {
+      await putFrom(sourceUri, path);
+      return addressOf(path, await fileAt(path));
     },
     size: async (path) => (await fileAt(path).catch(orNull))?.size ?? 0,
     list: async (path) => {

@@ -2,6 +2,7 @@ import { parse } from 'exifr/dist/lite.esm.js';
 
 import { fileNames, type BrowserFolder } from './browserFolder';
 import { settings } from './settings';
+import type { OtherApps } from '../../src/domain/ports/device';
 import type { FileExchange } from '../../src/domain/ports/files';
 import type { CameraAccess, PhotoPicker, PickedPhoto } from '../../src/domain/ports/photos';
 
@@ -49,6 +50,19 @@ export function browserPhotoPicker(): PhotoPicker {
   };
 }
 
+// Chromium drops downloads past ten in a second.
+const BETWEEN_DOWNLOADS_MS = 150;
+
+function download(href: string, name = fileNames.get(href)): void {
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+}
+
+/** A message is a download too. The browser has no phone app, like a tablet. */
+export const browserOtherApps: OtherApps = {
+  shareText: async (text) => download(URL.createObjectURL(new Blob([text])), 'message.txt'),
+  dial: () => Promise.reject(new Error('No app takes tel: links')),
+};
+
 /** Sharing is a download. */
 export function browserExchange(cache: BrowserFolder): FileExchange {
   return {
@@ -58,10 +72,14 @@ export function browserExchange(cache: BrowserFolder): FileExchange {
         ? { size: file.size, needsCopy: true, bringIntoCache: (path) => cache.put(path, file) }
         : null;
     },
-    share: async (uri) =>
-      Object.assign(document.createElement('a'), {
-        href: uri,
-        download: fileNames.get(uri),
-      }).click(),
+    share: async (uri) => download(uri),
+    shareMany: settings.sharesOneFile
+      ? undefined
+      : async (uris) => {
+          for (const uri of uris) {
+            download(uri);
+            await new Promise((resolve) => setTimeout(resolve, BETWEEN_DOWNLOADS_MS));
+          }
+        },
   };
 }

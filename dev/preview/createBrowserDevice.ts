@@ -1,5 +1,5 @@
 import { browserFolder } from './browserFolder';
-import { browserExchange, browserPhotoPicker } from './browserPickers';
+import { browserExchange, browserOtherApps, browserPhotoPicker } from './browserPickers';
 import { settings } from './settings';
 import type { Device } from '../../src/domain/ports/device';
 import { openExpoDatabase } from '../../src/infrastructure/expo/expoDatabase';
@@ -23,6 +23,7 @@ export function createBrowserDevice(): Device {
     },
     files: { kept: browserFolder(`${log}/kept`), cache, freeBytes: async () => settings.freeBytes },
     exchange: browserExchange(cache),
+    otherApps: browserOtherApps,
     photoPicker: browserPhotoPicker(),
     resizePhoto: resizeWithExpo,
     // A browser cannot block screenshots. The setting is shown as it is on Android.

@@ -8,5 +8,8 @@ export const settings = {
   camera: address.get('camera'),
   freeBytes: numberSetting('freeBytes'),
   sampleJobs: numberSetting('sample'),
+  samplePhotos: numberSetting('photos') ?? 9,
+  sampleWorkers: numberSetting('workers') ?? undefined,
+  sharesOneFile: address.get('share') === 'one',
   seed: numberSetting('seed') ?? 1,
 };

@@ -44,6 +44,8 @@ export type SampleRecords = { [List in ListName]: ListedRecord[List][] };
 export interface SampleShape {
   jobs: number;
   photos: number;
+  /** Those past the first six are casual hands, each on the older jobs of a few days. */
+  workers?: number;
   seed: number;
 }
 
@@ -52,7 +54,7 @@ export interface SampleShape {
  * size, and the other jobs spread over five years, so that a month on screen is equally full.
  */
 export function sampleRecords(
-  { jobs: jobCount, photos: photoCount, seed }: SampleShape,
+  { jobs: jobCount, photos: photoCount, workers: workerCount = WORKERS.length, seed }: SampleShape,
   today: WorkDate,
 ): SampleRecords {
   const generator = xoroshiro128plus(seed);
@@ -65,18 +67,20 @@ export function sampleRecords(
     return { id: uuid(), createdAt: at, updatedAt: at };
   };
 
-  const workers = WORKERS.map((name, index) => ({
+  const workers = Array.from({ length: workerCount }, (_, index) => ({
     ...dated(ALL_DAYS),
-    name,
-    contact: `010-0000-000${index + 1}`,
+    name: WORKERS[index] ?? `Helper ${index + 1}`,
+    contact: `010-0000-${String(index + 1).padStart(4, '0')}`,
   }));
+  const casuals = workers.slice(WORKERS.length);
   const documents = DOCUMENTS.map((text, index) => ({ ...dated(30 - 27 * index), ...text }));
   const records: SampleRecords = { workers, documents, jobs: [], participants: [], photos: [] };
 
   for (let index = 0; index < jobCount; index++) {
     const recent =
       index === 0 ? 1 : 1 + Math.floor((index * (RECENT_DAYS - 3)) / RECENT_JOBS) + between(0, 1);
-    const stamp = dated(index < RECENT_JOBS ? recent : between(RECENT_DAYS + 31, ALL_DAYS));
+    const daysAgo = index < RECENT_JOBS ? recent : between(RECENT_DAYS + 31, ALL_DAYS);
+    const stamp = dated(daysAgo);
     records.jobs.push({
       ...stamp,
       workDate: stamp.createdAt.slice(0, 10),
@@ -85,7 +89,10 @@ export function sampleRecords(
       income: between(8, 26) * 50_000,
     });
     const first = between(0, 2);
-    for (const worker of workers.slice(first, first + (index === 0 ? 4 : between(1, 4)))) {
+    const crew = workers.slice(first, first + (index === 0 ? 4 : between(1, 4)));
+    const casual =
+      index >= RECENT_JOBS && casuals[Math.floor((daysAgo * casuals.length) / ALL_DAYS)];
+    for (const worker of casual ? [...crew, casual] : crew) {
       records.participants.push({
         id: uuid(),
         jobId: stamp.id,
@@ -102,6 +109,7 @@ export function sampleRecords(
         file: photoFile(ADDED_PHOTOS, id),
         ...SAMPLE_PHOTO_SIZE,
         takenAt: stamp.createdAt,
+        timeSource: null,
       });
     }
   }

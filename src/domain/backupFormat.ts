@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { object, type ObjectShape } from 'yup';
+import { mixed, object, type ObjectShape } from 'yup';
 
 import { FIRST_YEAR, isWorkDate, LAST_YEAR } from './dates';
 import { storedName, storedText, storedWon, wholeNumber } from './fieldRules';
@@ -85,6 +85,10 @@ export const backupRecordRules: { [List in ListName]: Rules<Omit<ListedRecord[Li
     width: wholeNumber(1),
     height: wholeNumber(1),
     takenAt: instant,
+    timeSource: mixed<'import'>()
+      .oneOf(['import'], 'This must be "import"')
+      .nullable()
+      .default(null),
   }),
   participants: object({
     id: uuid,

@@ -1,5 +1,6 @@
 import moment from 'moment';
 
+import { Refusal } from './errors';
 import type { Instant, Month, WorkDate } from './records';
 
 export const FIRST_YEAR = 1970;
@@ -24,6 +25,10 @@ const calendarDay = (date: WorkDate): moment.Moment => moment.utc(date, WORK_DAT
 export function isWorkDate(text: string): boolean {
   const day = moment.utc(text, WORK_DATE, true);
   return day.isValid() && day.year() >= FIRST_YEAR && day.year() <= LAST_YEAR;
+}
+
+export function checkWorkDate(date: WorkDate): void {
+  if (!isWorkDate(date)) throw new Refusal(`Choose a date from ${FIRST_YEAR} to ${LAST_YEAR}`);
 }
 
 /** The phone's local date at that time. */

@@ -1,10 +1,17 @@
-import type { LoggedJob } from './records';
+import type { LoggedJob, WorkDate } from './records';
 import { groupDigits } from './text';
 
 export interface Totals {
   jobs: number;
   income: number;
   labour: number;
+}
+
+export interface SearchTotals extends Totals {
+  photos: number;
+  /** Both null when no job matches. */
+  first: WorkDate | null;
+  last: WorkDate | null;
 }
 
 export function totalsOf(jobs: LoggedJob[]): Totals {

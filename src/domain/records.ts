@@ -46,9 +46,16 @@ export interface LoggedJob extends Job {
   /** Orders the jobs of one date, and marks where the next page starts. */
   position: number;
   crew: Participant[];
+  photos: Photo[];
 }
 
-export interface Photo {
+export interface PhotoTime {
+  takenAt: Instant;
+  /** `import` when the picture had no time of its own, so that `takenAt` is when it was added. */
+  timeSource: 'import' | null;
+}
+
+export interface Photo extends PhotoTime {
   id: string;
   /** A draft carries the id that its job will have, so this holds before and after the save. */
   jobId: string;
@@ -56,15 +63,13 @@ export interface Photo {
   file: string;
   width: number;
   height: number;
-  takenAt: Instant;
 }
 
 /** A picked photo that is not yet resized and stored. */
-export interface PhotoImport {
+export interface PhotoImport extends PhotoTime {
   id: string;
   jobId: string;
   sourceUri: string;
-  takenAt: Instant;
   /** How many later launches have taken it up. */
   resumes: number;
 }
@@ -78,7 +83,10 @@ export interface JobSlot {
   workDate: WorkDate;
 }
 
-export interface JobDraft extends JobSlot, JobInput {}
+export interface JobDraft extends JobSlot, JobInput {
+  /** While a saved job's name is typed over: the ids of the photos it had before, comma-separated. */
+  photosBeforeRename?: string | null;
+}
 
 export interface TextDocument extends Dated {
   title: string;

@@ -50,7 +50,7 @@ export class Sweeper {
 
   private async removeStrays(folder: string): Promise<void> {
     const { database, files } = this.context;
-    const wanted = new Set(await database.read(({ photos }) => photos.filesIn(folder)));
+    const wanted = new Set(await database.read(({ archive }) => archive.photoFilesIn(folder)));
     if (wanted.size === 0) return files.kept.remove(folder);
     for (const name of await files.kept.list(folder)) {
       if (!wanted.has(`${folder}/${name}`)) await files.kept.remove(`${folder}/${name}`);

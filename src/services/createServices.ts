@@ -3,8 +3,10 @@ import { BackupService } from './backup/BackupService';
 import type { Context } from './context';
 import { CrewService } from './CrewService';
 import { DocumentService } from './DocumentService';
+import { JobCopyService } from './jobs/JobCopyService';
 import { JobService } from './jobs/JobService';
 import { LedgerService } from './jobs/LedgerService';
+import { SearchService } from './jobs/SearchService';
 import { LockService } from './lock/LockService';
 import { OwnerService } from './lock/OwnerService';
 import { PrivacyService } from './lock/PrivacyService';
@@ -12,6 +14,7 @@ import { WipeService } from './lock/WipeService';
 import { PhotoImporter } from './photos/PhotoImporter';
 import { PhotoPickService } from './photos/PhotoPickService';
 import { PhotoService } from './photos/PhotoService';
+import { PhotoShareService } from './photos/PhotoShareService';
 import { StatisticsService } from './StatisticsService';
 import { Sweeper } from './Sweeper';
 import { WorkerService } from './WorkerService';
@@ -26,7 +29,10 @@ export interface Services {
   wipe: WipeService;
   ledger: LedgerService;
   jobs: JobService;
+  copies: JobCopyService;
+  search: SearchService;
   photos: PhotoService;
+  photoSharing: PhotoShareService;
   picker: PhotoPickService;
   importer: PhotoImporter;
   crew: CrewService;
@@ -58,6 +64,9 @@ export function createServices(context: Context, lockState: Cell<LockState>): Se
     wipe: new WipeService(context, lock, backup, importer),
     ledger: new LedgerService(context),
     jobs: new JobService(context, importer),
+    copies: new JobCopyService(context, importer),
+    search: new SearchService(context),
+    photoSharing: new PhotoShareService(context, lock, sweeper),
     picker: new PhotoPickService(context, photos, importer),
     crew: new CrewService(context),
     workers: new WorkerService(context),

@@ -3,7 +3,6 @@ import fc from 'fast-check';
 
 import {
   formatDate,
-  formatInstant,
   isWorkDate,
   localDate,
   millisecondsToMidnight,
@@ -11,7 +10,7 @@ import {
   stepMonth,
 } from '../../src/domain/dates';
 import { wholeMonth } from '../../src/domain/period';
-import { timeTaken } from '../../src/domain/photoRules';
+import { formatPhotoTime, timeTaken } from '../../src/domain/photoRules';
 import { addJob, unlocked } from '../support/runningApp';
 import { phoneWithVersion1 } from '../support/version1';
 
@@ -71,9 +70,9 @@ test('dates end with 1970 and 2099, and February has its real length', () => {
 
 test.each([
   ['2022:08:14 14:12:31', 'Aug 14, 2022, 14:12'],
-  ['0000:00:00 00:00:00', 'Jan 14, 2027, 10:42'],
-  ['    :  :     :  :  ', 'Jan 14, 2027, 10:42'],
-  [null, 'Jan 14, 2027, 10:42'],
+  ['0000:00:00 00:00:00', 'Added Jan 14, 2027, 10:42'],
+  ['    :  :     :  :  ', 'Added Jan 14, 2027, 10:42'],
+  [null, 'Added Jan 14, 2027, 10:42'],
 ])('a photo with the EXIF time %j shows %s', (exifTime, shown) => {
-  expect(formatInstant(timeTaken(exifTime, local('2027-01-14T10:42')))).toBe(shown);
+  expect(formatPhotoTime(timeTaken(exifTime, local('2027-01-14T10:42')))).toBe(shown);
 });

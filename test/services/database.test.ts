@@ -87,7 +87,7 @@ test('damage found later leads to a restore, with the damaged log and its photos
   );
   const launcher = launcherOn(phone.device());
   await launcher.open();
-  await expect(launcher.state.get().services.ledger.month('2027-01')).rejects.toBeDefined();
+  await expect(launcher.state.get().services.ledger.agenda('2027-01-13')).rejects.toBeDefined();
   expect(launcher.state.get()).toMatchObject({ status: 'failed', problem: 'damaged' });
 
   await launcher.startOver();

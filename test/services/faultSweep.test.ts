@@ -42,7 +42,7 @@ const ACTIONS = {
   'delete a photo': (app) => app.photos.remove(photoId),
   'delete a job': (app) => app.jobs.remove(job.id),
   move: (app) => app.jobs.move(job.id, '2027-02-01'),
-  copy: (app) => app.jobs.copy(job.id, ['2027-02-01', '2027-02-02'], true),
+  copy: (app) => app.copies.copy(job.id, ['2027-02-01', '2027-02-02'], true),
   wipe: (app) => app.wipe.eraseEverything({ phone: TEST_LOGIN.phone }),
   'back up': backUp,
   restore: async (app) => {

@@ -39,14 +39,16 @@ test('saving or repeating twice makes one job', async () => {
   const slot = { id: app.newId(), workDate: TODAY };
   const twice = (act) => Promise.all([act(), act()]);
   await twice(() => app.jobs.save(slot, { ...TYPED, income: '5' }));
-  await twice(() => app.jobs.repeat(slot.id, '2027-01-15', false));
+  await twice(() => app.copies.repeat(slot.id, '2027-01-15', false));
   expect((await app.ledger.month('2027-01')).totals).toEqual({ jobs: 2, income: 5, labour: 0 });
 });
 
 test('Undo does not bring back a deleted job, and a bad date copies to no date', async () => {
   const app = await unlocked();
   const slot = await addJob(app);
-  await expect(app.jobs.copy(slot.id, ['2027-01-15', '2100-01-01'], true)).rejects.toThrow('2099');
+  await expect(app.copies.copy(slot.id, ['2027-01-15', '2100-01-01'], true)).rejects.toThrow(
+    '2099',
+  );
   const { previous } = await app.jobs.save(slot, { ...TYPED, income: '' });
   await app.jobs.remove(slot.id);
   await expect(app.jobs.undoOverwrite(previous)).rejects.toThrow('deleted');
@@ -73,6 +75,6 @@ test('past jobs keep a worker’s name and pay through a rename and a delete', a
   expect(crew.map((member) => member.laborCost)).toEqual([250_000, 250_000]);
   await expect(app.crew.setCost(crew[0].id, '100,000,000')).rejects.toThrow('₩99,999,999');
 
-  const [copy] = await app.jobs.copy(id, ['2027-01-15'], false);
+  const [copy] = await app.copies.copy(id, ['2027-01-15'], false);
   expect(crewNames((await app.ledger.job(copy)).crew)).toBe('Kim Min');
 });

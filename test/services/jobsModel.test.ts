@@ -16,31 +16,35 @@ const figures = (jobs) => ({
 const copyOf = (model, job, id, date, withIncome) => ({
   id,
   date,
+  name: job.name,
   income: withIncome ? job.income : 0,
   pay: Object.fromEntries(
     Object.entries(job.pay).filter(([worker]) => model.workers.includes(worker)),
   ),
 });
 
+const isTaken = (model, job, date) =>
+  model.jobs.some((other) => other.date === date && other.name === job.name);
+
 /** Each move acts on the app, and on a model that is only a list of jobs. */
 const MOVES = {
   async add(app, model, { date, amount }) {
     const { id } = await addJob(app, { workDate: date, income: String(amount) });
-    model.jobs.push({ id, date, income: amount, pay: {} });
+    model.jobs.push({ id, date, name: 'Roof repair', income: amount, pay: {} });
   },
   async edit(app, _model, { job, amount }) {
     const { previous } = await app.jobs.save(
       { id: job.id, workDate: job.date },
       { name: 'Edited', details: '', income: String(amount) },
     );
-    if (previous) job.undo = { previous, income: job.income };
-    job.income = amount;
+    if (previous) job.undo = { previous, income: job.income, name: job.name };
+    Object.assign(job, { name: 'Edited', income: amount });
   },
   async undo(app, model) {
     const job = model.jobs.find(({ undo }) => undo);
     if (!job) return;
     await app.jobs.undoOverwrite(job.undo.previous);
-    Object.assign(job, { income: job.undo.income, undo: undefined });
+    Object.assign(job, { income: job.undo.income, name: job.undo.name, undo: undefined });
   },
   async draft(app, _model, { job, date, amount, flag }) {
     await app.jobs.keepDraft(
@@ -53,13 +57,13 @@ const MOVES = {
     job.date = date;
   },
   async copy(app, model, { job, dates, flag }) {
-    const ids = await app.jobs.copy(job.id, dates, flag);
-    model.jobs.push(...dates.map((date, index) => copyOf(model, job, ids[index], date, flag)));
+    const ids = await app.copies.copy(job.id, dates, flag);
+    const free = dates.filter((date) => !isTaken(model, job, date));
+    model.jobs.push(...free.map((date, index) => copyOf(model, job, ids[index], date, flag)));
   },
   async repeat(app, model, { job, date, flag }) {
-    const id = await app.jobs.repeat(job.id, date, flag);
-    if (!model.jobs.some((other) => other.date === date))
-      model.jobs.push(copyOf(model, job, id, date, flag));
+    const { id } = await app.copies.repeat(job.id, date, flag);
+    if (!isTaken(model, job, date)) model.jobs.push(copyOf(model, job, id, date, flag));
   },
   async remove(app, model, { job }) {
     await app.jobs.remove(job.id);

@@ -2,10 +2,11 @@ import { backupProfileRules, backupRecordRules } from '../../src/domain/backupFo
 import { columnsOf, FIELDS } from '../../src/infrastructure/sqlite/tables';
 import { ownedPhone } from '../support/runningApp';
 
-// What belongs to one phone. Any other column must be in its table's list, or a backup would drop it.
+// What belongs to one phone, or is derived. A backup would drop any other column that no list has.
 const LOCAL_COLUMNS = {
   profile: ['only_row', 'failed_attempts', 'locked_until'],
   photos: ['draft_id'],
+  participants: ['job_date'],
 };
 const LOCAL_TABLES = ['flags', 'drafts', 'photo_imports'];
 

@@ -58,9 +58,9 @@ test('30,000 jobs at the largest amounts add up exactly, and each is in the repo
   const app = await unlocked();
   app.phone.sql(`
     WITH RECURSIVE n (i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < 30000)
-    INSERT INTO jobs SELECT i, i, printf('2027-01-%02d', i % 31 + 1), 'Job ' || i, '', 999999999, '', '' FROM n`);
+    INSERT INTO jobs (position, id, work_date, name, details, income, created_at, updated_at) SELECT i, i, printf('2027-01-%02d', i % 31 + 1), 'Job ' || i, '', 999999999, '', '' FROM n`);
   app.phone.sql(`
-    INSERT INTO participants
+    INSERT INTO participants (position, id, job_id, worker_id, worker_name_snapshot, labor_cost)
     SELECT NULL, jobs.id || '.' || value, jobs.id, NULL, 'Min', 99999999 FROM jobs, json_each('[1, 2, 3]')`);
   await expectExact(app, 30_000, 30_000n * 999_999_999n, 90_000n * 99_999_999n);
 

@@ -10,8 +10,17 @@ import { TestPhone } from '../support/TestPhone';
 export const system = { disk: new TestPhone(), providerReportsSize: true, pickedFolder: null };
 
 export const pathOf = (uri) =>
-  uri.replace('file://', '').replace('content:/', `${system.disk.root}/provider`);
-const join = (...parts) => parts.map((part) => (part.uri ?? part).replace(/\/$/, '')).join('/');
+  decodeURIComponent(uri)
+    .replace('file://', '')
+    .replace('content:/', `${system.disk.root}/provider`);
+// Addresses are percent-encoded. The library leaves brackets as they are, and Android refuses them.
+function join(first, ...names) {
+  if (Platform.OS === 'android' && /[[\]|^]/.test(names.join()))
+    throw new Error('Illegal character in path');
+  return [first.uri ?? first, ...names.map(encodeURI)]
+    .map((part) => part.replace(/\/$/, ''))
+    .join('/');
+}
 const statOf = (uri) => fs.statSync(pathOf(uri), { throwIfNoEntry: false });
 const later = () => new Promise((resolve) => setImmediate(resolve));
 
@@ -22,7 +31,7 @@ class Entry {
     this.uri = join(...parts);
   }
   get name() {
-    return path.basename(this.uri);
+    return decodeURIComponent(path.basename(this.uri));
   }
   get parentDirectory() {
     return new Directory(path.dirname(this.uri));
@@ -122,7 +131,7 @@ export const Paths = {
   get cache() {
     return systemFolder('cache');
   },
-  availableDiskSpace: Platform.OS === 'ios' ? null : 1e10,
+  availableDiskSpace: 1e10,
   join,
   info: (uri) => ({
     exists: statOf(uri) !== undefined,

@@ -34,6 +34,9 @@ export class TestPhone {
   interruptedPick: PickedPhoto[] = [];
   fileToPick: string | null = null;
   shared: string[] = [];
+  sharedTogether: string[][] = [];
+  messages: string[] = [];
+  dialled: string[] = [];
   screenshotsAllowed: boolean | undefined;
   /** Runs before each database and file step. It can throw, to make the step fail. */
   beforeStep: (step: string, argument: unknown) => unknown = () => undefined;
@@ -137,7 +140,12 @@ export class TestPhone {
         cache: this.stepped(cache),
         freeBytes: async () => this.freeBytes,
       },
+      otherApps: {
+        shareText: async (text) => void this.messages.push(text),
+        dial: async (digits) => void this.dialled.push(digits),
+      },
       exchange: {
+        shareMany: async (uris) => void this.sharedTogether.push(uris),
         share: async (uri) => void this.shared.push(uri),
         pick: async () =>
           this.fileToPick && {

@@ -32,6 +32,13 @@ export async function exerciseFolder(folder: Folder) {
   const listed = [...(await folder.list('a'))].sort();
   await folder.moveIn(await folder.locate('a/d/text'), 'a/b/photo');
 
+  const address = await folder.copyIn(await folder.locate('a/b/photo'), 'a/e/옥상 (2).jpg');
+  const copied = [
+    address === (await folder.locate('a/e/옥상 (2).jpg')),
+    await folder.size('a/e/옥상 (2).jpg'),
+    ...(await folder.list('a/e')),
+  ];
+
   const reader = await folder.openReader('a/b/photo');
   const chunks = [
     [...(await reader.read(4))],
@@ -49,6 +56,7 @@ export async function exerciseFolder(folder: Folder) {
     text,
     overwritten,
     listed,
+    copied,
     chunks,
     removed: [...removed, ...(await folder.list('a'))],
   };
@@ -60,6 +68,7 @@ export const FOLDER_CONTRACT = {
   text: 'a longer first version',
   overwritten: [4, '/9j/+w=='],
   listed: ['b', 'd'],
+  copied: [true, 7, '옥상 (2).jpg'],
   chunks: [[0xef, 0xbb, 0xbf, 0xeb], [0xb0, 0xa9, 0x21], []],
   removed: [null],
 };

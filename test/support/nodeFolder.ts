@@ -16,6 +16,10 @@ export function nodeFolder(root: string): Folder {
     list: async (folder) => (fs.existsSync(at(folder)) ? fs.readdirSync(at(folder)) : []),
     remove: async (file) => fs.rmSync(at(file), { recursive: true, force: true }),
     moveIn: async (source, file) => fs.renameSync(source, prepared(file)),
+    copyIn: async (source, file) => {
+      fs.copyFileSync(source, prepared(file));
+      return at(file);
+    },
     readBase64: async (file) => fs.readFileSync(at(file), 'base64'),
     writeBase64: async (file, base64) => fs.writeFileSync(prepared(file), base64, 'base64'),
     openReader: async (file) => {

@@ -38,11 +38,19 @@ export interface ScreenPrivacy {
   apply(allowScreenshots: boolean): Promise<void>;
 }
 
+export interface OtherApps {
+  /** Opens the share sheet with a message, not a file. */
+  shareText(text: string): Promise<void>;
+  /** Opens the phone app with the number filled in. The user starts the call. */
+  dial(digits: string): Promise<void>;
+}
+
 /** All that the app needs from the phone. */
 export interface Device {
   databaseFile: DatabaseFile;
   files: Files;
   exchange: FileExchange;
+  otherApps: OtherApps;
   photoPicker: PhotoPicker;
   resizePhoto: PhotoResizer;
   clock: Clock;

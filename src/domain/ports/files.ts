@@ -22,6 +22,8 @@ export interface Folder {
   remove(path: string): Promise<void>;
   /** Replaces a file that is there. */
   moveIn(sourceUri: string, path: string): Promise<void>;
+  /** Replaces a file that is there, and gives the copy's address. */
+  copyIn(sourceUri: string, path: string): Promise<string>;
   readBase64(path: string): Promise<string>;
   writeBase64(path: string, base64: string): Promise<void>;
   openReader(path: string): Promise<ByteReader>;
@@ -50,6 +52,8 @@ export interface FileExchange {
   pick(): Promise<PickedFile | null>;
   /** Resolves alike whether or not the user sent the file anywhere. */
   share(uri: string, mimeType: string): Promise<void>;
+  /** Several files in one share sheet. Absent in Expo Go. */
+  shareMany?: (uris: string[], mimeType: string) => Promise<void>;
   /** Absent where the share sheet can save. False when cancelled. */
   saveToFolder?: (uri: string) => Promise<boolean>;
 }

@@ -25,6 +25,7 @@ export interface ArchiveRepository {
   counts(): Promise<Counts>;
   hasRecords(): Promise<boolean>;
   storedBytes(): Promise<number>;
+  photoFilesIn(folder: string): Promise<string[]>;
   jobsChangedSince(instant: Instant): Promise<number>;
   /** Hands over every record of a list in the order shown, a page at a time. */
   eachPage<List extends ListName>(

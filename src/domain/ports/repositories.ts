@@ -4,7 +4,7 @@ import type {
   ProfileRepository,
   StagingRepository,
 } from './logRepositories';
-import type { Totals } from '../figures';
+import type { SearchTotals, Totals } from '../figures';
 import type { Period } from '../period';
 import type {
   DocumentHeading,
@@ -19,6 +19,7 @@ import type {
   WorkDate,
   Worker,
 } from '../records';
+import type { SearchWord } from '../searchWords';
 
 export interface RecordTable<Row> {
   get(id: string): Promise<Row | null>;
@@ -55,10 +56,13 @@ export interface LedgerRepository {
   hasJobs(): Promise<boolean>;
 }
 
+/** A job matches if each word is in its name, its details or a worker's name. Give one or more. */
 export interface SearchRepository {
+  hasMatch(words: SearchWord[]): Promise<boolean>;
   /** Newest first. */
-  jobs(term: string, page: PageRequest): Promise<LoggedJob[]>;
-  jobNames(term: string, limit: number): Promise<string[]>;
+  jobs(words: SearchWord[], page: PageRequest, onlyWithPhotos: boolean): Promise<LoggedJob[]>;
+  totals(words: SearchWord[]): Promise<SearchTotals>;
+  jobNames(words: SearchWord[], limit: number): Promise<string[]>;
 }
 
 export interface PhotoRepository {
@@ -68,7 +72,9 @@ export interface PhotoRepository {
   add(photo: Photo): Promise<void>;
   remove(id: string): Promise<void>;
   moveFromDraftToJob(jobId: string): Promise<void>;
-  filesIn(folder: string): Promise<string[]>;
+  moveFromJobToDraft(jobId: string): Promise<void>;
+  /** Gives those photos to another saved job, the ones still being imported too. */
+  reassign(ids: string[], jobId: string): Promise<void>;
 }
 
 interface PhotoImportRepository extends RecordTable<PhotoImport> {

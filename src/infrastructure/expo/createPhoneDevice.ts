@@ -3,6 +3,7 @@ import { expoDatabaseFile, expoFiles } from './expoFiles';
 import { expoPhotoPicker } from './expoPhotoPicker';
 import { expoPrivacy } from './expoPrivacy';
 import { resizeWithExpo } from './expoResizer';
+import { otherApps } from './otherApps';
 import { locateCopy } from './pickedCopies';
 import { systemParts } from './systemParts';
 import type { Device } from '../../domain/ports/device';
@@ -12,6 +13,7 @@ export function createPhoneDevice(): Device {
   return {
     ...systemParts(),
     files,
+    otherApps,
     databaseFile: expoDatabaseFile,
     exchange: expoExchange(),
     photoPicker: expoPhotoPicker(files),

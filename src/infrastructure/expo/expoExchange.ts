@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 
 import { hasCode } from './errorCodes';
 import { vacantFile } from './expoFiles';
+import { findShareMany } from './shareMany';
 import type { FileExchange } from '../../domain/ports/files';
 
 async function copyFromProvider(uri: string, size: number, path: string): Promise<void> {
@@ -63,6 +64,7 @@ export function expoExchange(): FileExchange {
       };
     },
     share: (uri, mimeType) => shareAsync(uri, { mimeType }),
+    shareMany: findShareMany(),
     saveToFolder: isAndroid ? saveToFolder : undefined,
   };
 }

@@ -38,6 +38,11 @@ function expoFolder(root: Directory): Folder {
       if (exists) (isDirectory ? new Directory(root, path) : new File(root, path)).delete();
     },
     moveIn: async (sourceUri, path) => new File(sourceUri).move(vacantFile(root, path)),
+    copyIn: async (sourceUri, path) => {
+      const copy = vacantFile(root, path);
+      await new File(sourceUri).copy(copy);
+      return copy.uri;
+    },
     readBase64: async (path) => new File(root, path).base64(),
     writeBase64: async (path, base64) => emptyFile(path).write(base64, { encoding: 'base64' }),
     openReader: async (path) => {

@@ -1,4 +1,4 @@
-import { fieldsOf, oneNumber } from './tables';
+import { column, fieldsOf, oneNumber } from './tables';
 import {
   LIST_NAMES,
   type Counts,
@@ -29,6 +29,12 @@ export function archiveRepository(driver: SqlDriver): ArchiveRepository {
       )) === 1,
     storedBytes: () =>
       oneNumber(driver, 'SELECT page_count * page_size FROM pragma_page_count, pragma_page_size'),
+    // "0" follows "/" in ASCII, so the range is exactly the paths below the folder.
+    photoFilesIn: (folder) =>
+      column(driver, 'SELECT file FROM photos WHERE file > ? AND file < ?', [
+        `${folder}/`,
+        `${folder}0`,
+      ]),
     jobsChangedSince: (instant) =>
       oneNumber(driver, 'SELECT count(*) FROM jobs WHERE updated_at > ?', [instant]),
     eachPage: async <List extends ListName>(

@@ -2,13 +2,17 @@ import { fieldsOf, jsonListOf, oneNumber } from './tables';
 import type { Totals } from '../../domain/figures';
 import type { SqlDriver, SqlValue } from '../../domain/ports/database';
 import type { LedgerRepository } from '../../domain/ports/repositories';
-import type { LoggedJob, Participant } from '../../domain/records';
+import type { LoggedJob, Participant, Photo } from '../../domain/records';
 
-const JOBS_WITH_CREW = `
-  SELECT position, ${fieldsOf('jobs')}, (
-    SELECT ${jsonListOf('participants')} FROM participants WHERE job_id = jobs.id
-  ) AS crew
+const LOGGED_JOBS = `
+  SELECT position, ${fieldsOf('jobs')},
+    (SELECT ${jsonListOf('participants')} FROM participants WHERE job_id = jobs.id) AS crew,
+    (SELECT ${jsonListOf('photos')} FROM photos WHERE job_id = jobs.id) AS photos
   FROM jobs`;
+
+export const TOTALS = `
+  count(*) AS jobs, coalesce(sum(income), 0) AS income,
+  coalesce(sum((SELECT sum(labor_cost) FROM participants WHERE job_id = jobs.id)), 0) AS labour`;
 
 export const NEWEST_FIRST = 'ORDER BY work_date DESC, position DESC';
 
@@ -17,11 +21,14 @@ export async function selectJobs(
   clauses: string,
   values: SqlValue[],
 ): Promise<LoggedJob[]> {
-  const rows = await driver.all<Omit<LoggedJob, 'crew'> & { crew: string }>(
-    `${JOBS_WITH_CREW} ${clauses}`,
-    values,
-  );
-  return rows.map((row) => ({ ...row, crew: JSON.parse(row.crew) as Participant[] }));
+  const rows = await driver.all<
+    Omit<LoggedJob, 'crew' | 'photos'> & Record<'crew' | 'photos', string>
+  >(`${LOGGED_JOBS} ${clauses}`, values);
+  return rows.map((row) => ({
+    ...row,
+    crew: JSON.parse(row.crew) as Participant[],
+    photos: JSON.parse(row.photos) as Photo[],
+  }));
 }
 
 export function ledgerRepository(driver: SqlDriver): LedgerRepository {
@@ -41,10 +48,7 @@ export function ledgerRepository(driver: SqlDriver): LedgerRepository {
       ),
     totals: async ({ from, to }) => {
       const [totals] = await driver.all<Totals>(
-        `SELECT count(*) AS jobs, coalesce(sum(income), 0) AS income, coalesce(sum(
-           (SELECT sum(labor_cost) FROM participants WHERE job_id = jobs.id)
-         ), 0) AS labour
-         FROM jobs WHERE work_date BETWEEN ? AND ?`,
+        `SELECT ${TOTALS} FROM jobs WHERE work_date BETWEEN ? AND ?`,
         [from, to],
       );
       return totals as Totals;

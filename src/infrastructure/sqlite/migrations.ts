@@ -95,4 +95,30 @@ export const MIGRATIONS: readonly string[] = [
     body TEXT NOT NULL CHECK (length(body) <= 100000)
   ) STRICT;
   `,
+  `
+  ALTER TABLE photos ADD COLUMN time_source TEXT CHECK (time_source = 'import');
+  ALTER TABLE photo_imports ADD COLUMN time_source TEXT;
+  ALTER TABLE drafts ADD COLUMN photos_before_rename TEXT;
+
+  DROP INDEX jobs_by_date;
+  DROP INDEX jobs_by_name;
+  ALTER TABLE jobs ADD COLUMN folded_name TEXT NOT NULL DEFAULT '';
+  ALTER TABLE jobs ADD COLUMN folded_details TEXT NOT NULL DEFAULT '';
+  -- A search or a total reads it in date order without visiting the table.
+  CREATE INDEX jobs_by_date ON jobs (work_date, position, folded_name, folded_details, id, income);
+  CREATE INDEX jobs_by_name ON jobs (folded_name);
+
+  -- A copy of the job's date, so that a worker's latest pay is found without reading their past.
+  DROP INDEX participants_by_worker;
+  ALTER TABLE participants ADD COLUMN job_date TEXT;
+  UPDATE participants SET job_date = (SELECT work_date FROM jobs WHERE id = job_id);
+  CREATE INDEX participants_by_worker ON participants (worker_id, job_date, labor_cost);
+  CREATE TRIGGER participant_added AFTER INSERT ON participants BEGIN
+    UPDATE participants SET job_date = (SELECT work_date FROM jobs WHERE id = new.job_id)
+    WHERE position = new.position;
+  END;
+  CREATE TRIGGER job_moved AFTER UPDATE OF work_date ON jobs WHEN new.work_date <> old.work_date BEGIN
+    UPDATE participants SET job_date = new.work_date WHERE job_id = new.id;
+  END;
+  `,
 ];

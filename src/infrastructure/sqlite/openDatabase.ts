@@ -1,4 +1,5 @@
 import { createRepositories } from './createRepositories';
+import { foldStoredJobs } from './foldStoredJobs';
 import { MIGRATIONS } from './migrations';
 import { oneNumber } from './tables';
 import { inTransaction } from './transaction';
@@ -41,11 +42,13 @@ async function migrate(driver: SqlDriver, hasPhotoFiles: boolean): Promise<void>
     if (hasPhotoFiles) throw new LostDatabase();
     await driver.exec('PRAGMA auto_vacuum = FULL');
   }
-  for (let next = version; next < MIGRATIONS.length; next++) {
-    await inTransaction(driver, () =>
-      driver.exec(`${MIGRATIONS[next]} PRAGMA user_version = ${next + 1};`),
+  if (version === MIGRATIONS.length) return;
+  await inTransaction(driver, async () => {
+    await driver.exec(
+      `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length};`,
     );
-  }
+    await foldStoredJobs(driver);
+  });
 }
 
 /** Brings the schema up to date and puts the one connection behind the one queue. */

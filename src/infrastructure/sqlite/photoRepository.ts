@@ -1,4 +1,4 @@
-import { column, columnsOf, fieldsOf, firstRow, oneNumber, placeholders, valuesOf } from './tables';
+import { columnsOf, fieldsOf, firstRow, oneNumber, placeholders, valuesOf } from './tables';
 import type { SqlDriver } from '../../domain/ports/database';
 import type { PhotoRepository } from '../../domain/ports/repositories';
 
@@ -26,11 +26,15 @@ export function photoRepository(driver: SqlDriver): PhotoRepository {
       driver.run('UPDATE photos SET job_id = draft_id, draft_id = NULL WHERE draft_id = ?', [
         jobId,
       ]),
-    // "0" follows "/" in ASCII, so the range is exactly the paths below the folder.
-    filesIn: (folder) =>
-      column(driver, 'SELECT file FROM photos WHERE file > ? AND file < ?', [
-        `${folder}/`,
-        `${folder}0`,
-      ]),
+    moveFromJobToDraft: (jobId) =>
+      driver.run('UPDATE photos SET draft_id = job_id, job_id = NULL WHERE job_id = ?', [jobId]),
+    reassign: async (ids, jobId) => {
+      for (const table of ['photos', 'photo_imports']) {
+        await driver.run(
+          `UPDATE ${table} SET job_id = ? WHERE id IN (SELECT value FROM json_each(?))`,
+          [jobId, JSON.stringify(ids)],
+        );
+      }
+    },
   };
 }

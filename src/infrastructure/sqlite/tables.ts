@@ -2,6 +2,7 @@ import type { ListedRecord } from '../../domain/backupFormat';
 import type { SqlDriver, SqlValue } from '../../domain/ports/database';
 import type { RecordTable } from '../../domain/ports/repositories';
 import type { JobDraft, PhotoImport, Profile } from '../../domain/records';
+import { fold } from '../../domain/searchWords';
 
 interface RecordOf extends ListedRecord {
   profile: Profile;
@@ -25,7 +26,15 @@ export const FIELDS: { [Table in TableName]: Record<keyof RecordOf[Table], true>
     createdAt: true,
     updatedAt: true,
   },
-  photos: { id: true, jobId: true, file: true, width: true, height: true, takenAt: true },
+  photos: {
+    id: true,
+    jobId: true,
+    file: true,
+    width: true,
+    height: true,
+    takenAt: true,
+    timeSource: true,
+  },
   participants: {
     id: true,
     jobId: true,
@@ -34,17 +43,36 @@ export const FIELDS: { [Table in TableName]: Record<keyof RecordOf[Table], true>
     laborCost: true,
   },
   documents: { id: true, title: true, body: true, createdAt: true, updatedAt: true },
-  drafts: { id: true, workDate: true, name: true, details: true, income: true },
-  photo_imports: { id: true, jobId: true, sourceUri: true, takenAt: true, resumes: true },
+  drafts: {
+    id: true,
+    workDate: true,
+    name: true,
+    details: true,
+    income: true,
+    photosBeforeRename: true,
+  },
+  photo_imports: {
+    id: true,
+    jobId: true,
+    sourceUri: true,
+    takenAt: true,
+    timeSource: true,
+    resumes: true,
+  },
 };
+
+/** Fields that are stored a second time, folded for search. Every write works them out again. */
+const FOLDED: { [Table in TableName]?: FieldOf<Table>[] } = { jobs: ['name', 'details'] };
 
 const fieldNames = <Table extends TableName>(table: Table): FieldOf<Table>[] =>
   Object.keys(FIELDS[table]) as FieldOf<Table>[];
 
 const columnOf = (field: string): string => field.replace(/[A-Z]/g, '_$&').toLowerCase();
 
+/** The columns that a write fills. */
 export function columnsOf(table: TableName): string[] {
-  return Object.keys(FIELDS[table]).map(columnOf);
+  const folded = (FOLDED[table] ?? []).map((field) => `folded_${field}`);
+  return [...Object.keys(FIELDS[table]), ...folded].map(columnOf);
 }
 
 /** A select list whose rows come back as records. `computed` gives the SQL for unusual fields. */
@@ -65,11 +93,18 @@ export function jsonListOf(table: TableName): string {
   return `json_group_array(json_object(${pairs.join(', ')}) ORDER BY ${table}.position)`;
 }
 
+export function derivedValuesOf(table: TableName, record: object): string[] {
+  return (FOLDED[table] ?? []).map((field) =>
+    fold((record as Record<string, string>)[field] ?? ''),
+  );
+}
+
 /** In the order of `columnsOf`. */
 export function valuesOf(table: TableName, record: object): SqlValue[] {
-  return Object.keys(FIELDS[table]).map(
+  const own = Object.keys(FIELDS[table]).map(
     (field) => (record as Record<string, SqlValue>)[field] ?? null,
   );
+  return [...own, ...derivedValuesOf(table, record)];
 }
 
 /** An upsert: REPLACE would delete the row first, and its children with it. */

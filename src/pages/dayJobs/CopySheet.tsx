@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function CopySheet({ job, sheet, openSheet }: Props): ReactElement {
-  const { jobs } = useServices();
+  const { copies } = useServices();
   const toaster = useToaster();
   const { dates = [], withIncome = false } = sheet;
   const chosen = countOf(dates.length, 'date');
@@ -36,7 +36,7 @@ export function CopySheet({ job, sheet, openSheet }: Props): ReactElement {
       tone="main"
       disabled={dates.length === 0}
       onConfirm={async () => {
-        await jobs.copy(job.id, dates, withIncome);
+        await copies.copy(job.id, dates, withIncome);
         toaster.show(`Copied to ${chosen}`);
       }}
       onClose={() => openSheet(null)}

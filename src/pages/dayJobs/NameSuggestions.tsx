@@ -11,9 +11,9 @@ interface Props {
 }
 
 export function NameSuggestions({ typed, onChoose }: Props): ReactElement | null {
-  const { ledger } = useServices();
+  const { search } = useServices();
   const { latest: names = [] } = useLiveQuery(
-    useCallback(() => ledger.suggestNames(typed), [ledger, typed]),
+    useCallback(() => search.suggestNames(typed), [search, typed]),
   );
   if (names.length === 0) return null;
   return (

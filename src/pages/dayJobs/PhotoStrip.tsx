@@ -11,7 +11,7 @@ import { Tappable } from '../../components/buttons/Tappable';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/notices/Notice';
 import { StoredPhoto } from '../../components/StoredPhoto';
-import { JOB_IS_FULL, PHOTOS_PER_JOB } from '../../domain/photoRules';
+import { PHOTOS_PER_JOB } from '../../domain/photoRules';
 import type { ScreenProps } from '../../routes/routeParams';
 import type { JobPhotos } from '../../services/photos/PhotoService';
 import { layout } from '../../theme/layout';
@@ -71,7 +71,11 @@ export const PhotoStrip = memo(function PhotoStrip({
           </View>
         ))}
       </View>
-      {full && !picking.failure && <AppText variant="caption">{JOB_IS_FULL}</AppText>}
+      {full && !picking.failure && (
+        <AppText variant="caption">
+          This job has all {PHOTOS_PER_JOB} photos. Delete one to add another.
+        </AppText>
+      )}
       {!full && picking.justShot && (
         <Button
           label="Take another"

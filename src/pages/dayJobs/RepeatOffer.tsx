@@ -21,14 +21,14 @@ interface Props {
 }
 
 export function RepeatOffer({ job, date, show }: Props): ReactElement {
-  const { jobs } = useServices();
+  const { copies } = useServices();
   const toaster = useToaster();
   const { run, busy, failure } = useAction();
   const [withIncome, setWithIncome] = useState(false);
   const workers = job.crew.filter((member) => member.workerId !== null).length;
   const repeat = (): void =>
     run(async () => {
-      show(date, await jobs.repeat(job.id, date, withIncome));
+      show(date, (await copies.repeat(job.id, date, withIncome)).id);
       toaster.show('Job repeated');
     });
 

@@ -1,38 +1,37 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { JobRow } from '../../components/rows/JobRow';
 import { crewNames } from '../../domain/crew';
 import { formatDate } from '../../domain/dates';
-import { excerptAround } from '../../domain/highlight';
+import { highlight } from '../../domain/highlight';
 import type { LoggedJob } from '../../domain/records';
+import type { SearchWord } from '../../domain/searchWords';
 import { colors } from '../../theme/tokens';
 import { fonts } from '../../theme/typography';
 
 const LEAD_IN = 14;
 
-function highlighted(text: string, term: string, lead: number): ReactElement | undefined {
-  const excerpt = excerptAround(text, term, lead);
-  if (excerpt === null) return undefined;
-  return (
-    <>
-      {excerpt.before}
-      <Text testID="match" style={styles.match}>
-        {excerpt.match}
+function marked(text: string, words: SearchWord[], lead?: number): ReactNode {
+  return highlight(text, words, lead)?.map((run, index) =>
+    run.matched ? (
+      <Text key={index} testID="match" style={styles.match}>
+        {run.text}
       </Text>
-      {excerpt.after}
-    </>
+    ) : (
+      run.text
+    ),
   );
 }
 
 interface Props {
   job: LoggedJob;
-  term: string;
+  words: SearchWord[];
   onPress: () => void;
 }
 
-export function SearchResult({ job, term, onPress }: Props): ReactElement {
-  const title = highlighted(job.name, term, Infinity);
+export function SearchResult({ job, words, onPress }: Props): ReactElement {
+  const title = marked(job.name, words);
   const crew = crewNames(job.crew);
   // With no match to show, the job was found by a worker's present name, so it shows the crew.
   const plain = (title ? job.details.replace(/\n/g, ' ') : '') || crew || undefined;
@@ -41,7 +40,7 @@ export function SearchResult({ job, term, onPress }: Props): ReactElement {
       job={job}
       overline={formatDate(job.workDate, 'plain')}
       title={title}
-      caption={highlighted(job.details, term, LEAD_IN) ?? highlighted(crew, term, LEAD_IN) ?? plain}
+      caption={marked(job.details, words, LEAD_IN) ?? marked(crew, words, LEAD_IN) ?? plain}
       onPress={onPress}
     />
   );

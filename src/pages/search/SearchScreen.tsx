@@ -11,6 +11,7 @@ import { ScreenHeader } from '../../components/frames/ScreenHeader';
 import { Icon } from '../../components/Icon';
 import { ReadFailure } from '../../components/notices/ReadFailure';
 import { RowList } from '../../components/rows/RowList';
+import { exactWords } from '../../domain/searchWords';
 import { cleanLine, countOf } from '../../domain/text';
 import { useJobPages } from '../../hooks/useJobPages';
 import { useRetainedState } from '../../hooks/useRetainedState';
@@ -19,10 +20,12 @@ import type { ScreenProps } from '../../routes/routeParams';
 import { layout } from '../../theme/layout';
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
-  const { ledger } = useServices();
+  const { search } = useServices();
   const [typed, setTyped] = useRetainedState('typed', '');
   const term = cleanLine(typed);
-  const pages = useJobPages(useCallback((page) => ledger.search(term, page), [ledger, term]));
+  const pages = useJobPages(
+    useCallback(async (page) => search.jobs(await search.wordsOf(term), page), [search, term]),
+  );
   // The last results stay until the next arrive, so the list does not blink at each letter.
   const shown = pages.loaded ?? (pages.latest?.jobs.length ? pages.latest : undefined);
   const found = shown?.jobs.length ?? 0;
@@ -85,7 +88,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
         renderRow={(job) => (
           <SearchResult
             job={job}
-            term={term}
+            words={exactWords(term)}
             onPress={() => navigation.navigate('DayJobs', { date: job.workDate, jobId: job.id })}
           />
         )}

@@ -74,7 +74,11 @@ async function writeRecords(
         list === 'photos'
           ? page
               .filter(({ id }) => !missing.has(id))
-              .map((photo) => ({ ...photo, file: undefined }))
+              .map((photo) => ({
+                ...photo,
+                file: undefined,
+                timeSource: (photo as Photo).timeSource ?? undefined,
+              }))
           : page;
       if (records.length === 0) return;
       await writer.write(comma + JSON.stringify(records).slice(1, -1));

@@ -1,22 +1,23 @@
 import { existingJob } from './existingJob';
-import { FIRST_YEAR, isWorkDate, LAST_YEAR } from '../../domain/dates';
-import { Refusal, bestEffort } from '../../domain/errors';
+import { checkWorkDate } from '../../domain/dates';
+import { bestEffort } from '../../domain/errors';
 import { jobRules } from '../../domain/formRules';
-import { differsFrom } from '../../domain/jobInput';
+import { changedFields, differsFrom, inputFor } from '../../domain/jobInput';
+import type { Work } from '../../domain/ports/database';
 import type { Repositories } from '../../domain/ports/repositories';
-import type { Job, JobInput, JobSlot, LoggedJob, Photo, WorkDate } from '../../domain/records';
+import type { Job, JobInput, JobSlot, Photo, WorkDate } from '../../domain/records';
 import { accept } from '../../domain/validation';
 import { timestamp, type Context } from '../context';
 import type { PhotoImporter } from '../photos/PhotoImporter';
 
 export type SaveOutcome = { change: 'added' | 'none' } | { change: 'overwrote'; previous: Job };
 
-function checkDate(date: WorkDate): void {
-  if (!isWorkDate(date)) throw new Refusal(`Choose a date from ${FIRST_YEAR} to ${LAST_YEAR}`);
-}
-
-/** Every change to a job or its draft. Each is one transaction. */
+/** Every change to one job or its draft. Each is one transaction. */
 export class JobService {
+  /** A draft's write that has not had its turn yet. Later keystrokes only replace its input. */
+  private waiting: { jobId: string; latest: { input: JobInput }; written: Promise<void> } | null =
+    null;
+
   constructor(
     private readonly context: Context,
     private readonly importer: PhotoImporter,
@@ -24,16 +25,27 @@ export class JobService {
 
   /** Called on each keystroke, so a killed app loses none. */
   keepDraft(slot: JobSlot, input: JobInput): Promise<void> {
-    return this.context.database.writeQuietly(async ({ jobs, drafts }) => {
-      const job = await jobs.get(slot.id);
-      if (job !== null && !differsFrom(job, input)) await drafts.remove(slot.id);
-      else await drafts.put({ ...input, id: slot.id, workDate: (job ?? slot).workDate });
-    });
+    if (this.waiting?.jobId === slot.id) {
+      this.waiting.latest.input = input;
+      return this.waiting.written;
+    }
+    const latest = { input };
+    const stopWaiting = (): void => {
+      if (this.waiting?.latest === latest) this.waiting = null;
+    };
+    const written = this.context.database
+      .writeQuietly((repositories) => {
+        stopWaiting();
+        return this.writeDraft(repositories, slot, latest.input);
+      })
+      .finally(stopWaiting);
+    this.waiting = { jobId: slot.id, latest, written };
+    return written;
   }
 
   /** A new job's photos go with its draft. A saved job keeps its own. */
   async discardDraft(jobId: string): Promise<void> {
-    const dropped = await this.context.database.write(async ({ jobs, drafts, photos }) => {
+    const dropped = await this.write(async ({ jobs, drafts, photos }) => {
       const draftPhotos = (await jobs.get(jobId)) ? null : await photos.ofJob(jobId);
       await drafts.remove(jobId);
       return draftPhotos;
@@ -43,9 +55,9 @@ export class JobService {
 
   /** The form knows the job's id before the first save, so saving twice makes one job. */
   save(slot: JobSlot, input: JobInput): Promise<SaveOutcome> {
-    return this.context.database.write(async ({ jobs, drafts, photos }) => {
+    return this.write(async ({ jobs, drafts, photos }) => {
       const fields = accept(jobRules, input);
-      checkDate(slot.workDate);
+      checkWorkDate(slot.workDate);
       const now = timestamp(this.context);
       const previous = await jobs.get(slot.id);
       const changed = differsFrom(previous, input);
@@ -59,16 +71,41 @@ export class JobService {
     });
   }
 
-  /** Puts back the name, details and income. The date, crew and photos stay as they are now. */
+  /** Saves what was typed over a job as another job, with the photos added since its name changed. */
+  async saveAsNew(jobId: string, input: JobInput): Promise<string> {
+    const id = this.context.random.uuid();
+    const moved = await this.write(async (repositories) => {
+      const { jobs, drafts, ledger, photos } = repositories;
+      const { workDate } = await existingJob(ledger, jobId);
+      const now = timestamp(this.context);
+      await jobs.put({ id, workDate, ...accept(jobRules, input), createdAt: now, updatedAt: now });
+      const all = await this.photoIdsOf(repositories, jobId);
+      const earlier = (await drafts.get(jobId))?.photosBeforeRename?.split(',') ?? all;
+      const later = all.filter((photoId) => !earlier.includes(photoId));
+      await photos.reassign(later, id);
+      await drafts.remove(jobId);
+      return later;
+    });
+    this.importer.reassign(moved, id);
+    return id;
+  }
+
+  /** Puts back the name, details and income. What was typed since the save stays as a draft. */
   undoOverwrite({ id, name, details, income }: Job): Promise<void> {
-    return this.context.database.write(async ({ jobs, ledger }) => {
-      const job = await existingJob(ledger, id);
-      await jobs.put({ ...job, name, details, income, updatedAt: timestamp(this.context) });
+    return this.write(async (repositories) => {
+      const undone = await existingJob(repositories.ledger, id);
+      const job = { ...undone, name, details, income, updatedAt: timestamp(this.context) };
+      await repositories.jobs.put(job);
+      const draft = await repositories.drafts.get(id);
+      if (draft === null) return;
+      const input = inputFor(job);
+      for (const field of changedFields(undone, draft)) input[field] = draft[field];
+      await this.writeDraft(repositories, job, input);
     });
   }
 
   async remove(jobId: string): Promise<void> {
-    const dropped = await this.context.database.write(async ({ jobs, drafts, photos }) => {
+    const dropped = await this.write(async ({ jobs, drafts, photos }) => {
       const jobPhotos = await photos.ofJob(jobId);
       await drafts.remove(jobId);
       await jobs.remove(jobId);
@@ -78,8 +115,8 @@ export class JobService {
   }
 
   move(jobId: string, workDate: WorkDate): Promise<void> {
-    return this.context.database.write(async ({ jobs, drafts, ledger }) => {
-      checkDate(workDate);
+    return this.write(async ({ jobs, drafts, ledger }) => {
+      checkWorkDate(workDate);
       const job = await existingJob(ledger, jobId);
       await jobs.put({ ...job, workDate, updatedAt: timestamp(this.context) });
       const draft = await drafts.get(jobId);
@@ -87,49 +124,34 @@ export class JobService {
     });
   }
 
-  copy(jobId: string, dates: WorkDate[], withIncome: boolean): Promise<string[]> {
-    return this.context.database.write(async (repositories) => {
-      const source = await existingJob(repositories.ledger, jobId);
-      const copies: string[] = [];
-      for (const date of new Set(dates)) {
-        copies.push(await this.addCopy(repositories, source, date, withIncome));
-      }
-      return copies;
-    });
+  private write<Result>(work: Work<Result>): Promise<Result> {
+    // A keystroke after this change must also be written after it.
+    this.waiting = null;
+    return this.context.database.write(work);
   }
 
-  /** Copies the job to an empty date. A second tap finds the date taken and gives the same job. */
-  repeat(jobId: string, date: WorkDate, withIncome: boolean): Promise<string> {
-    return this.context.database.write(async (repositories) => {
-      const [already] = await repositories.ledger.onDate(date);
-      const source = await existingJob(repositories.ledger, jobId);
-      return already?.id ?? this.addCopy(repositories, source, date, withIncome);
-    });
+  private async writeDraft(
+    repositories: Repositories,
+    { id, workDate }: JobSlot,
+    input: JobInput,
+  ): Promise<void> {
+    const { jobs, drafts } = repositories;
+    const job = await jobs.get(id);
+    const changed = changedFields(job, input);
+    // A new job's row stays even when blank, since photos may belong to it.
+    if (job === null)
+      return drafts.put({ ...(changed.length > 0 ? input : inputFor(null)), id, workDate });
+    if (changed.length === 0) return drafts.remove(id);
+    const photosBeforeRename = changed.includes('name')
+      ? ((await drafts.get(id))?.photosBeforeRename ??
+        (await this.photoIdsOf(repositories, id)).join(','))
+      : null;
+    await drafts.put({ ...input, id, workDate: job.workDate, photosBeforeRename });
   }
 
-  private async addCopy(
-    { jobs, workers, participants }: Repositories,
-    source: LoggedJob,
-    workDate: WorkDate,
-    withIncome: boolean,
-  ): Promise<string> {
-    checkDate(workDate);
-    const id = this.context.random.uuid();
-    const now = timestamp(this.context);
-    const income = withIncome ? source.income : 0;
-    await jobs.put({ ...source, id, workDate, income, createdAt: now, updatedAt: now });
-    for (const { workerId, laborCost } of source.crew) {
-      const worker = workerId === null ? null : await workers.get(workerId);
-      if (worker === null) continue;
-      await participants.put({
-        id: this.context.random.uuid(),
-        jobId: id,
-        workerId,
-        workerNameSnapshot: worker.name,
-        laborCost,
-      });
-    }
-    return id;
+  /** Those still on their way too: an import has the id that its photo will have. */
+  private async photoIdsOf({ photos }: Repositories, jobId: string): Promise<string[]> {
+    return [...(await photos.ofJob(jobId)), ...this.importer.ofJob(jobId)].map(({ id }) => id);
   }
 
   private async releasePhotos(jobId: string, photos: Photo[]): Promise<void> {

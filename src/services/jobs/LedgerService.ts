@@ -1,9 +1,7 @@
 import type { Totals } from '../../domain/figures';
-import { LIMITS } from '../../domain/formRules';
 import { wholeMonth } from '../../domain/period';
-import type { PageRequest, Repositories } from '../../domain/ports/repositories';
+import type { Repositories } from '../../domain/ports/repositories';
 import type { JobDraft, JobSlot, LoggedJob, Month, WorkDate } from '../../domain/records';
-import { characterCount, cleanLine } from '../../domain/text';
 import type { Context } from '../context';
 import { existingJob } from './existingJob';
 
@@ -31,14 +29,6 @@ export interface DayView {
   editedJobIds: string[];
   /** The latest earlier job, when the date has none of its own. */
   repeatable: LoggedJob | null;
-}
-
-const SUGGESTIONS = 4;
-
-/** Null when no stored text could hold it. */
-function searchable(typed: string): string | null {
-  const term = cleanLine(typed);
-  return term === '' || characterCount(term) > LIMITS.jobDetails ? null : term;
 }
 
 async function readDay({ ledger, drafts }: Repositories, slot: JobSlot): Promise<DayView> {
@@ -92,16 +82,5 @@ export class LedgerService {
 
   job(id: string): Promise<LoggedJob> {
     return this.context.database.read(({ ledger }) => existingJob(ledger, id));
-  }
-
-  async search(typed: string, page: PageRequest): Promise<LoggedJob[]> {
-    const term = searchable(typed);
-    return term === null ? [] : this.context.database.read(({ search }) => search.jobs(term, page));
-  }
-
-  async suggestNames(typed: string): Promise<string[]> {
-    const term = searchable(typed);
-    if (term === null) return [];
-    return this.context.database.read(({ search }) => search.jobNames(term, SUGGESTIONS));
   }
 }

@@ -8,7 +8,7 @@ import {
   type Failure,
 } from '../../domain/errors';
 import { isCutOffJpeg } from '../../domain/jpeg';
-import { JOB_IS_FULL, PHOTOS_PER_JOB, timeTaken } from '../../domain/photoRules';
+import { PHOTO_LIMIT, PHOTOS_PER_JOB, timeTaken } from '../../domain/photoRules';
 import type { PickedPhoto, ResizedPhoto } from '../../domain/ports/photos';
 import type { PhotoImport } from '../../domain/records';
 import { ADDED_PHOTOS, photoFile } from '../../domain/storageLayout';
@@ -50,7 +50,7 @@ export class PhotoImporter {
       id: random.uuid(),
       jobId,
       sourceUri: uri,
-      takenAt: timeTaken(exifTime, clock.now()),
+      ...timeTaken(exifTime, clock.now()),
       resumes: 0,
     }));
     try {
@@ -81,9 +81,20 @@ export class PhotoImporter {
     this.start(noted.filter((item) => item.resumes < UNASKED_RESUMES));
   }
 
-  retry(importId: string): void {
-    const item = this.find(importId);
-    if (item?.failure) this.start([item]);
+  ofJob(jobId: string): ImportProgress[] {
+    return this.imports.get().filter((item) => item.jobId === jobId);
+  }
+
+  /** Tries a job's failed photos again, in the order they were picked. */
+  retry(jobId: string): void {
+    this.start(this.ofJob(jobId).filter((item) => item.failure));
+  }
+
+  /** Follows a change of job that has been written to the imports' notes. */
+  reassign(ids: string[], jobId: string): void {
+    this.imports.set(
+      this.imports.get().map((item) => (ids.includes(item.id) ? { ...item, jobId } : item)),
+    );
   }
 
   async dismiss(importId: string): Promise<void> {
@@ -124,7 +135,7 @@ export class PhotoImporter {
     }
   }
 
-  private async store({ id, jobId, sourceUri, takenAt }: PhotoImport): Promise<void> {
+  private async store({ id, sourceUri, takenAt, timeSource }: PhotoImport): Promise<void> {
     const { database, files } = this.context;
     await requireSpace(files, ROOM_FOR_ONE_PHOTO);
     const { uri, width, height } = await this.resize(sourceUri);
@@ -134,11 +145,13 @@ export class PhotoImporter {
       await files.kept.moveIn(uri, file);
       if ((await files.kept.size(file)) === 0) throw new Error('The resized photo is empty');
       attached = await database.write(async ({ jobs, drafts, photos, photoImports }) => {
+        // Read now, since the photo may have been dropped or given to another job meanwhile.
+        const listed = this.find(id);
+        const jobId = listed && ((await photoImports.get(id)) ?? listed).jobId;
         await photoImports.remove(id);
-        const owner = await jobOrDraft({ jobs, drafts }, jobId);
-        if (owner === null || this.find(id) === undefined) return false;
-        if ((await photos.ofJob(jobId)).length >= PHOTOS_PER_JOB) throw new Refusal(JOB_IS_FULL);
-        await photos.add({ id, jobId, file, width, height, takenAt });
+        if (!jobId || !(await jobOrDraft({ jobs, drafts }, jobId))) return false;
+        if ((await photos.ofJob(jobId)).length >= PHOTOS_PER_JOB) throw new Refusal(PHOTO_LIMIT);
+        await photos.add({ id, jobId, file, width, height, takenAt, timeSource });
         await jobs.touch(jobId, timestamp(this.context));
         return true;
       });
@@ -165,8 +178,10 @@ export class PhotoImporter {
 
   private list(items: PhotoImport[], failure: Failure | null): void {
     if (items.length === 0) return;
-    this.unlist(items);
-    this.imports.set([...this.imports.get(), ...items.map((item) => ({ ...item, failure }))]);
+    // One that is listed already keeps its place.
+    const byId = new Map(this.imports.get().map((item) => [item.id, item]));
+    for (const item of items) byId.set(item.id, { ...(byId.get(item.id) ?? item), failure });
+    this.imports.set([...byId.values()]);
   }
 
   private unlist(items: PhotoImport[]): void {

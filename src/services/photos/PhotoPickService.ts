@@ -3,7 +3,7 @@ import type { PhotoImporter } from './PhotoImporter';
 import type { PhotoService } from './PhotoService';
 import { Refusal, bestEffort } from '../../domain/errors';
 import { inputFor } from '../../domain/jobInput';
-import { JOB_IS_FULL } from '../../domain/photoRules';
+import { PHOTO_LIMIT } from '../../domain/photoRules';
 import type { CameraAccess, PickedPhoto } from '../../domain/ports/photos';
 import type { JobSlot } from '../../domain/records';
 import { createQueue } from '../../domain/utils/queue';
@@ -76,7 +76,7 @@ export class PhotoPickService {
     const { database, photoPicker } = this.context;
     await this.takeUpInterrupted();
     const { freeSlots } = await this.photos.ofJob(slot.id);
-    if (freeSlots === 0) throw new Refusal(JOB_IS_FULL);
+    if (freeSlots === 0) throw new Refusal(PHOTO_LIMIT);
     if (source === 'camera') {
       const access = await photoPicker.askForCamera();
       if (access !== 'granted') return access === 'blocked' ? 'blocked' : 'denied';
@@ -95,7 +95,7 @@ export class PhotoPickService {
     // Some Android pickers ignore the limit.
     await this.handOver(slot.id, picked.slice(0, freeSlots));
     if (picked.length > freeSlots) {
-      throw new Refusal(`Only the first ${freeSlots} of ${picked.length} fit`, JOB_IS_FULL);
+      throw new Refusal(`Only the first ${freeSlots} of ${picked.length} fit`, PHOTO_LIMIT);
     }
     return picked.length > 0 ? 'picked' : 'cancelled';
   }

@@ -1,10 +1,10 @@
 import type { Repositories } from '../../domain/ports/repositories';
-import type { JobSlot } from '../../domain/records';
+import type { Job, JobDraft } from '../../domain/records';
 
 /** What a photo can belong to: the saved job, or its draft until the first save. */
 export async function jobOrDraft(
   { jobs, drafts }: Pick<Repositories, 'jobs' | 'drafts'>,
   id: string,
-): Promise<JobSlot | null> {
+): Promise<Job | JobDraft | null> {
   return (await jobs.get(id)) ?? drafts.get(id);
 }
