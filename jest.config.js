@@ -1,7 +1,9 @@
+const PHONE_TESTS = '<rootDir>/test/{screens,adapters}/*.test.{ts,tsx}';
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/{screens,adapters}/*.test.{ts,tsx}'],
+  testMatch: [PHONE_TESTS],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/support/setup.ts', './test/support/screenSetup.ts'],
@@ -21,6 +23,7 @@ module.exports = {
       setupFilesAfterEnv: ['./test/support/setup.ts'],
     },
     phone('android'),
-    phone('ios'),
+    // The lock has no code of either platform's own, so its long crawl runs once.
+    { ...phone('ios'), testMatch: [PHONE_TESTS, '!**/relock.test.tsx'] },
   ],
 };

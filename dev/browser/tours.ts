@@ -45,7 +45,7 @@ async function emptyLog(user: PreviewUser, stop: Stop): Promise<void> {
 }
 
 async function fullLog(user: PreviewUser, stop: Stop): Promise<void> {
-  await user.page.goto('/?sample=400');
+  await user.page.goto('/?sample=400&photos=30');
   await user.unlock();
   await user.tap(/January 18,/);
   await stop('calendar');
@@ -57,11 +57,11 @@ async function fullLog(user: PreviewUser, stop: Stop): Promise<void> {
   await stop('photo-viewer');
   await user.tap('Delete photo');
   await stop('delete-photo');
-  await user.tap('Cancel', 'Close', 'Move or copy');
+  await user.tap('Cancel', 'Close', 'More');
   await stop('job-actions');
   await user.tap('Copy to dates', /January 20,/, /January 21,/);
   await stop('copy');
-  await user.tap('Cancel', 'Move or copy', 'Move to date', /January 20,/);
+  await user.tap('Cancel', 'More', 'Move to date', /January 20,/);
   await stop('move');
   await user.tap('Cancel', 'Delete');
   await stop('delete-job');
@@ -71,7 +71,24 @@ async function fullLog(user: PreviewUser, stop: Stop): Promise<void> {
   await stop('worker-dropdown');
   await user.button('이하늘').last().click();
   await stop('participant-again');
-  await user.tap('Back', 'Next day');
+  await user.tap('½ day');
+  await stop('half-day');
+  await user.tap('Add (Modify)', '최지우', 'Delete');
+  await stop('participant-removed');
+  await user.tap('Back', 'Back', 'Today');
+  await stop('calendar-repeat');
+  await user.tap(/^Repeat /);
+  await stop('repeated');
+  await user.fill({ 'Job name': 'Roof repair' });
+  await user.tap('Add (Modify)');
+  await stop('renamed');
+  await user.tap('Cancel', 'More', 'Copy to dates');
+  await stop('save-before-copy');
+  await user.tap('Discard');
+  await user.sees('Copy to dates');
+  await user.tap('Cancel', 'New job');
+  await stop('second-job');
+  await user.tap('Next day');
   await user.sees('No jobs on this date');
   await stop('repeat');
   await user.fill({ 'Job name': 'Bath' });
@@ -80,9 +97,27 @@ async function fullLog(user: PreviewUser, stop: Stop): Promise<void> {
   await stop('discard');
   await user.tap('Cancel', 'Back');
   await stop('calendar-draft');
+}
+
+async function overviews(user: PreviewUser, stop: Stop): Promise<void> {
+  await user.page.goto('/?sample=400&photos=30&share=one');
+  await user.unlock();
   await user.tap('Search jobs');
-  await user.fill({ Search: '방수' });
+  await user.fill({ Search: '방수 호' });
+  await user.sees(/^\d+ jobs · /);
   await stop('search');
+  await user.tap('Photos');
+  await stop('search-photos');
+  await user.tap(/^Photo 2 of/);
+  await stop('search-viewer');
+  await user.tap('Close', 'Select');
+  await user.byId('photo-cell').first().click();
+  await user.byId('photo-cell').nth(2).click();
+  await stop('search-selecting');
+  await user.tap('Share 2 photos');
+  await user.sees('Share the next photo');
+  await stop('share-next');
+  await user.tap('Cancel');
   await user.tap('Back', 'Workers');
   await stop('workers');
   await user.tap('Min');
@@ -95,6 +130,11 @@ async function fullLog(user: PreviewUser, stop: Stop): Promise<void> {
   await stop('leave-unsaved');
   await user.tap('Discard', 'Back', 'Statistics', 'Query');
   await stop('statistics');
+  await user.tap('By worker');
+  await stop('by-worker');
+  await user.tap('이하늘');
+  await stop('worker-pay');
+  await user.tap('Back');
   await user.tap('Back', 'Documents');
   await stop('documents');
   await user.tap('자재 거래처');
@@ -105,6 +145,25 @@ async function fullLog(user: PreviewUser, stop: Stop): Promise<void> {
   await stop('settings');
   await user.tap('Name and mobile number');
   await stop('owner-details');
+}
+
+async function crews(user: PreviewUser, stop: Stop): Promise<void> {
+  await user.page.goto('/?sample=400&workers=30');
+  await user.unlock();
+  await user.tap('Job Info');
+  await user.saveJob('한빛아파트 옥상 방수', '7400000');
+  await stop('job-saved');
+  await user.tap('Workers on this job');
+  await stop('crew-0');
+  for (let size = 1; size <= 8; size++) {
+    await user.tap(/^Add [^(]/);
+    await user.sees(`On this job · ${size}`);
+    if (size === 1 || size === 8) await stop(`crew-${size}`);
+  }
+  await user.tap('Add Helper 7', 'Add (Modify)');
+  await stop('crew-unpaid');
+  await user.tap('Worker');
+  await stop('crew-dropdown');
 }
 
 /** The longest names and the largest sums. */
@@ -136,7 +195,22 @@ async function extremes(user: PreviewUser, stop: Stop): Promise<void> {
   await stop('long-calendar');
   await user.tap('Statistics', 'Query');
   await stop('long-statistics');
+  await user.tap('By worker');
+  await user.button(person).scrollIntoViewIfNeeded();
+  await stop('long-by-worker');
+  await user.tap(person);
+  await stop('long-worker-pay');
+  await user.tap('Back', 'Back', 'Search jobs');
+  await user.fill({ Search: 'w' });
+  await user.sees(/^2 jobs · /);
+  await stop('long-search');
+  await user.tap('Photos');
+  await stop('no-photos');
+  await user.tap('Back', 'Job Info', 'Next day');
+  await stop('long-repeat');
+  await user.tap(/^Repeat W/, 'Workers on this job');
+  await stop('long-offers');
 }
 
 /** Between them, these visit every screen and sheet. Each starts in a new browser profile. */
-export const tours = { emptyLog, ...lockTours, fullLog, extremes };
+export const tours = { emptyLog, ...lockTours, fullLog, overviews, crews, extremes };

@@ -1,6 +1,7 @@
 // One import each: the package's index would add 5.7 MB to the app.
 import type { IconProps } from 'iconsax-react-native';
 import Add from 'iconsax-react-native/dist/esm/Add';
+import AddCircle from 'iconsax-react-native/dist/esm/AddCircle';
 import ArrowDown2 from 'iconsax-react-native/dist/esm/ArrowDown2';
 import ArrowLeft from 'iconsax-react-native/dist/esm/ArrowLeft';
 import ArrowLeft2 from 'iconsax-react-native/dist/esm/ArrowLeft2';
@@ -8,11 +9,13 @@ import ArrowRight2 from 'iconsax-react-native/dist/esm/ArrowRight2';
 import Box from 'iconsax-react-native/dist/esm/Box';
 import Briefcase from 'iconsax-react-native/dist/esm/Briefcase';
 import Calendar from 'iconsax-react-native/dist/esm/Calendar';
+import Call from 'iconsax-react-native/dist/esm/Call';
 import Camera from 'iconsax-react-native/dist/esm/Camera';
 import Chart from 'iconsax-react-native/dist/esm/Chart';
 import CloseCircle from 'iconsax-react-native/dist/esm/CloseCircle';
 import Copy from 'iconsax-react-native/dist/esm/Copy';
 import DocumentText from 'iconsax-react-native/dist/esm/DocumentText';
+import Edit2 from 'iconsax-react-native/dist/esm/Edit2';
 import ExportCurve from 'iconsax-react-native/dist/esm/ExportCurve';
 import Eye from 'iconsax-react-native/dist/esm/Eye';
 import EyeSlash from 'iconsax-react-native/dist/esm/EyeSlash';
@@ -41,10 +44,12 @@ import { colors, type ColorName } from '../theme/tokens';
 
 const ICONS = {
   add: Add,
+  addCircle: AddCircle,
   album: Gallery,
   back: ArrowLeft,
   backup: Box,
   calendar: Calendar,
+  call: Call,
   camera: Camera,
   check: TickCircle,
   close: CloseCircle,
@@ -52,6 +57,7 @@ const ICONS = {
   crew: People,
   document: DocumentText,
   down: ArrowDown2,
+  edit: Edit2,
   export: ExportCurve,
   hide: EyeSlash,
   import: ImportCurve,

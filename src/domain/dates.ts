@@ -17,6 +17,8 @@ const DATE_STYLES = {
   month: 'MMMM YYYY',
   shortMonth: 'MMM YYYY',
   monthName: 'MMM',
+  fullMonthName: 'MMMM',
+  monthAndDay: 'MMM D',
 } as const;
 
 // Work dates are stepped in UTC, where every day has 24 hours.
@@ -58,6 +60,32 @@ export function monthOf(date: WorkDate): Month {
 
 export function formatDate(date: WorkDate, style: keyof typeof DATE_STYLES): string {
   return calendarDay(date).format(DATE_STYLES[style]);
+}
+
+/** "Jan 11 to Jan 16, 2027". */
+export function formatDateRange(from: WorkDate, to: WorkDate): string {
+  if (from === to) return formatDate(to, 'plain');
+  const sameYear = from.slice(0, 4) === to.slice(0, 4);
+  return `${formatDate(from, sameYear ? 'monthAndDay' : 'plain')} to ${formatDate(to, 'plain')}`;
+}
+
+/** "Jan 20–22, 25 · Feb 1", with the year where it is not that of `near`. */
+export function formatDateList(dates: WorkDate[], near: WorkDate): string {
+  const sorted = [...dates].sort();
+  const months = [...new Set(sorted.map(monthOf))].map((month) => {
+    const days = sorted
+      .filter((date) => monthOf(date) === month)
+      .map((date) => Number(date.slice(-2)));
+    const runs = days
+      .filter((day) => !days.includes(day - 1))
+      .map((first) => {
+        const last = days.find((day) => day >= first && !days.includes(day + 1));
+        return last === first ? first : `${first}–${last}`;
+      });
+    const year = month.slice(0, 4);
+    return `${formatDate(month, 'monthName')} ${runs.join(', ')}${near.startsWith(year) ? '' : ` (${year})`}`;
+  });
+  return months.join(' · ');
 }
 
 export function toInstant(time: number): Instant {

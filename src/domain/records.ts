@@ -26,6 +26,12 @@ export interface Worker extends Dated {
   contact: string;
 }
 
+/** A worker as seen from one job. Nothing of it is stored. */
+export interface RatedWorker extends Worker {
+  usualPay: number | null;
+  lastWorked: WorkDate | null;
+}
+
 export interface Job extends Dated {
   workDate: WorkDate;
   name: string;
@@ -92,5 +98,3 @@ export interface TextDocument extends Dated {
   title: string;
   body: string;
 }
-
-export type DocumentHeading = Omit<TextDocument, 'body'>;

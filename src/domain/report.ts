@@ -2,9 +2,10 @@ import { participantName } from './crew';
 import { formatDate } from './dates';
 import { formatMargin, profitOf, totalsOf, type Totals } from './figures';
 import { formatWon } from './money';
+import { payeeName, type WorkerPay } from './payday';
 import type { Period } from './period';
 import type { LoggedJob } from './records';
-import { groupDigits } from './text';
+import { countOf, groupDigits } from './text';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -26,6 +27,13 @@ export function reportHeader({ from, to }: Period, totals: Totals): string {
     `Total profit: ${formatWon(profitOf(totals))}`,
     `Margin: ${formatMargin(totals)}`,
   ]);
+}
+
+export function reportByWorker(workers: WorkerPay[]): string {
+  const lines = workers.map(
+    (pay) => `- ${payeeName(pay)}: ${countOf(pay.days, 'day')}, ${formatWon(pay.total)}`,
+  );
+  return lines.length === 0 ? '' : asText(['', 'By worker:', ...lines]);
 }
 
 /** Typed text never starts a line, so it cannot pass for a figure. */

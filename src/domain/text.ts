@@ -48,3 +48,9 @@ export function groupDigits(digits: string | number): string {
 export function countOf(count: number, singular: string, plural = `${singular}s`): string {
   return `${groupDigits(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** "a, b and c", of the parts that apply. */
+export function listOf(parts: (string | false)[]): string {
+  const present = parts.filter((part) => part !== false);
+  return [present.slice(0, -1).join(', '), present.at(-1)].filter(Boolean).join(' and ');
+}

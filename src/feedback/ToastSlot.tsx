@@ -17,7 +17,7 @@ import { Chip } from '../components/buttons/Chip';
 import { layout } from '../theme/layout';
 import { colors, radii, sizes } from '../theme/tokens';
 
-const HEIGHT = sizes.button;
+const HEIGHT = sizes.field;
 const PLAIN_MS = 2000;
 const WITH_UNDO_MS = 8000;
 

@@ -17,6 +17,7 @@ export interface BoundField {
 export interface Form<Name extends string> extends Action {
   valid: boolean;
   field: (name: Name) => BoundField;
+  focus: (name: Name) => void;
   /** Makes a field's return key go on to that one. */
   next: (name: Name) => {
     returnKeyType: 'next';
@@ -51,6 +52,8 @@ export function useForm<Name extends string>(
     return () => clearTimeout(timer);
   }, [problems, values]);
 
+  const focus = (name: string): void => inputs.get(name)?.focus();
+
   return {
     ...action,
     valid: problems.length === 0,
@@ -65,10 +68,11 @@ export function useForm<Name extends string>(
       },
       inputRef: (input) => void inputs.set(name, input),
     }),
+    focus,
     next: (name) => ({
       returnKeyType: 'next',
       submitBehavior: 'submit',
-      onSubmitEditing: () => inputs.get(name)?.focus(),
+      onSubmitEditing: () => focus(name),
     }),
     reveal: (names) => setRevealed((shown) => [...shown, ...names]),
     submit: (task) => {
@@ -78,7 +82,7 @@ export function useForm<Name extends string>(
       if (wrong[0] === undefined) return action.run(task);
       haptics.refused();
       setRevealed(wrong);
-      inputs.get(wrong[0])?.focus();
+      focus(wrong[0]);
     },
     clearMessages: () => {
       setRevealed([]);

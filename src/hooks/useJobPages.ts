@@ -27,7 +27,7 @@ async function load(readPage: ReadPage, before: LoggedJob[], count: number): Pro
 }
 
 /** A long list of jobs, read as far as it has been scrolled. `readPage` must be memoised. */
-export function useJobPages(readPage: ReadPage): JobPages {
+export function useJobPages(readPage: ReadPage, atLeast = 0): JobPages {
   // A fresh read goes as deep as the last, so that coming back keeps the scroll position.
   const depths = useRef(new WeakMap<ReadPage, number>());
   const {
@@ -36,7 +36,10 @@ export function useJobPages(readPage: ReadPage): JobPages {
     failed,
     reload,
   } = useLiveQuery(
-    useCallback(() => load(readPage, [], depths.current.get(readPage) ?? PAGE), [readPage]),
+    useCallback(
+      () => load(readPage, [], depths.current.get(readPage) ?? atLeast + PAGE),
+      [readPage, atLeast],
+    ),
   );
   const [longer, setLonger] = useState<{ base: Loaded; loaded: Loaded }>();
   const loaded = longer && longer.base === base ? longer.loaded : base;

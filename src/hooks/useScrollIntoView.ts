@@ -10,7 +10,7 @@ import type { ScrollView, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { sizes } from '../theme/tokens';
+const MARGIN = 6;
 
 export interface ScrollArea {
   scrollView: () => ScrollView | null | undefined;
@@ -21,7 +21,7 @@ export interface ScrollArea {
 export const ScrollAreaContext = createContext<ScrollArea | null>(null);
 
 /** Gives a ref. Its view is scrolled into sight, by the least distance, at each new `trigger`. */
-export function useScrollIntoView(trigger: unknown): RefObject<View | null> {
+export function useScrollIntoView(trigger: unknown, roomBelow = MARGIN): RefObject<View | null> {
   const area = useContext(ScrollAreaContext);
   const target = useRef<View>(null);
   const animated = !useReducedMotion();
@@ -34,7 +34,7 @@ export function useScrollIntoView(trigger: unknown): RefObject<View | null> {
     const box = target.current.getBoundingClientRect();
     const covered =
       area?.underKeyboard && KeyboardController.isVisible() ? KeyboardController.state().height : 0;
-    const pastBottom = box.bottom + sizes.gap - (frame.bottom - covered);
+    const pastBottom = box.bottom + roomBelow - (frame.bottom - covered);
     // A view taller than the area shows its top.
     const distance = Math.min(box.top - frame.top, Math.max(0, pastBottom));
     if (distance !== 0) scrollView?.scrollTo({ y: viewport.scrollTop + distance, animated });

@@ -1,6 +1,9 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { WorkDate } from '../domain/records';
+import type { Payee } from '../domain/payday';
+import type { Period } from '../domain/period';
+import type { Month, WorkDate } from '../domain/records';
+import type { SearchWord } from '../domain/searchWords';
 
 export type PrivateParams = {
   Calendar: { date: WorkDate; chosenOn: WorkDate } | undefined;
@@ -8,10 +11,13 @@ export type PrivateParams = {
   DayJobs: { date: WorkDate; jobId?: string };
   PhotoViewer: { jobId: string; index: number };
   Participants: { jobId: string };
-  Search: undefined;
+  Search: { query: string } | undefined;
+  SearchPhotos: { words: SearchWord[]; index: number };
   Workers: undefined;
   WorkerForm: { workerId: string };
-  Statistics: undefined;
+  /** With a month, it opens already queried. */
+  Statistics: { month: Month } | undefined;
+  WorkerPay: { period: Period; payee: Payee };
   Documents: undefined;
   DocumentEditor: { documentId: string };
   Settings: undefined;

@@ -11,11 +11,13 @@ import { ForgotPasswordScreen } from '../pages/forgotPassword/ForgotPasswordScre
 import { LoginScreen } from '../pages/login/LoginScreen';
 import { ParticipantsScreen } from '../pages/participants/ParticipantsScreen';
 import { PhotoViewerScreen } from '../pages/photoViewer/PhotoViewerScreen';
+import { SearchPhotosScreen } from '../pages/photoViewer/SearchPhotosScreen';
 import { SearchScreen } from '../pages/search/SearchScreen';
 import { OwnerDetailsScreen } from '../pages/settings/OwnerDetailsScreen';
 import { SettingsScreen } from '../pages/settings/SettingsScreen';
 import { SetupScreen } from '../pages/setup/SetupScreen';
 import { StatisticsScreen } from '../pages/statistics/StatisticsScreen';
+import { WorkerPayScreen } from '../pages/statistics/WorkerPayScreen';
 import { WorkerFormScreen } from '../pages/workers/WorkerFormScreen';
 import { WorkersScreen } from '../pages/workers/WorkersScreen';
 
@@ -37,9 +39,11 @@ export const privateScreens: Required<Pick<ScreenTable, keyof PrivateParams>> = 
   PhotoViewer: PhotoViewerScreen,
   Participants: ParticipantsScreen,
   Search: SearchScreen,
+  SearchPhotos: SearchPhotosScreen,
   Workers: WorkersScreen,
   WorkerForm: WorkerFormScreen,
   Statistics: StatisticsScreen,
+  WorkerPay: WorkerPayScreen,
   Documents: DocumentsScreen,
   DocumentEditor: DocumentEditorScreen,
   Settings: SettingsScreen,

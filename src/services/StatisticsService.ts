@@ -1,14 +1,16 @@
 import type { Context } from './context';
 import { Refusal } from '../domain/errors';
 import type { Totals } from '../domain/figures';
+import { JOBS_PER_STATEMENT, payStatement, type Payee, type WorkerPay } from '../domain/payday';
 import { periodProblem, type Period } from '../domain/period';
-import type { TextWriter } from '../domain/ports/files';
-import type { PageRequest } from '../domain/ports/repositories';
-import type { LoggedJob } from '../domain/records';
-import { reportEntry, reportFileName, reportHeader } from '../domain/report';
 import type { LockService } from './lock/LockService';
 import type { Sweeper } from './Sweeper';
 import { writeExport } from './writeExport';
+import type { TextWriter } from '../domain/ports/files';
+import type { PageRequest } from '../domain/ports/repositories';
+import type { LoggedJob } from '../domain/records';
+import { reportByWorker, reportEntry, reportFileName, reportHeader } from '../domain/report';
+import { countOf } from '../domain/text';
 
 const JOBS_PER_WRITE = 300;
 
@@ -29,8 +31,27 @@ export class StatisticsService {
     return this.context.database.read(({ ledger }) => ledger.totals(checked(period)));
   }
 
-  jobs(period: Period, page: PageRequest): Promise<LoggedJob[]> {
-    return this.context.database.read(({ ledger }) => ledger.inPeriod(checked(period), page));
+  jobs(period: Period, page: PageRequest, payee?: Payee): Promise<LoggedJob[]> {
+    return this.context.database.read(({ ledger }) =>
+      ledger.inPeriod(checked(period), page, payee),
+    );
+  }
+
+  byWorker(period: Period): Promise<WorkerPay[]> {
+    return this.context.database.read(({ ledger }) => ledger.payByWorker(checked(period)));
+  }
+
+  async shareStatement(period: Period, payee: Payee): Promise<void> {
+    const { sessionId } = this.lock.state.get();
+    const jobs = await this.jobs(period, { after: null, limit: JOBS_PER_STATEMENT + 1 }, payee);
+    if (jobs.length > JOBS_PER_STATEMENT) {
+      throw new Refusal(
+        `One message holds up to ${countOf(JOBS_PER_STATEMENT, 'job')}`,
+        'Choose a shorter period.',
+      );
+    }
+    if (this.lock.isStillHere(sessionId))
+      await this.context.otherApps.shareText(payStatement(payee, period, jobs));
   }
 
   async print(period: Period): Promise<void> {
@@ -47,6 +68,7 @@ export class StatisticsService {
   private writeReport(period: Period, writer: TextWriter): Promise<void> {
     return this.context.database.read(async ({ ledger }) => {
       await writer.write(reportHeader(period, await ledger.totals(period)));
+      await writer.write(reportByWorker(await ledger.payByWorker(period)));
       let after: LoggedJob | null = null;
       do {
         const jobs: LoggedJob[] = await ledger.inPeriod(period, { after, limit: JOBS_PER_WRITE });

@@ -1,4 +1,6 @@
 import { timestamp, type Context } from './context';
+import { isSamePerson } from '../domain/contact';
+import { Refusal } from '../domain/errors';
 import { workerRules, type InputOf } from '../domain/formRules';
 import type { Worker } from '../domain/records';
 import { accept } from '../domain/validation';
@@ -26,10 +28,23 @@ export class WorkerService {
   /** Past jobs keep the name that the worker had then. */
   save(id: string, input: InputOf<typeof workerRules>): Promise<void> {
     return this.context.database.write(async ({ workers }) => {
+      const person = accept(workerRules, input);
+      const twins = (await workers.list()).filter((worker) => isSamePerson(person, worker));
+      // Twins that are stored already may stay.
+      if (twins.length > 0 && !twins.some((twin) => twin.id === id)) {
+        throw new Refusal(
+          `${person.name} is registered already`,
+          'If this is someone else, give another name or contact.',
+        );
+      }
       const now = timestamp(this.context);
       const createdAt = (await workers.get(id))?.createdAt ?? now;
-      await workers.put({ id, ...accept(workerRules, input), createdAt, updatedAt: now });
+      await workers.put({ id, ...person, createdAt, updatedAt: now });
     });
+  }
+
+  call(number: string): Promise<void> {
+    return this.context.otherApps.dial(number);
   }
 
   /** Past jobs keep the worker's name and pay. */

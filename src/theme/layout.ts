@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { sizes } from './tokens';
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   spacer: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   centred: { alignItems: 'center', justifyContent: 'center' },
@@ -12,6 +12,7 @@ export const layout = StyleSheet.create({
   /** Side by side while they fit, stacked on a narrow phone or with large text. */
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   stack: { gap: sizes.gap },
+  compactStack: { gap: 6 },
   labelled: { gap: 5 },
   column: {
     width: '100%',

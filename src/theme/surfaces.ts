@@ -11,6 +11,7 @@ export const surfaces = StyleSheet.create({
   },
   selected: { borderColor: colors.accent },
   sunken: { backgroundColor: colors.field },
+  photo: { overflow: 'hidden', borderRadius: radii.tile, backgroundColor: colors.field },
   /** For controls that look like a text field. */
   field: {
     minHeight: sizes.field,

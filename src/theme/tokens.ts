@@ -2,6 +2,8 @@ export const colors = {
   page: '#F2F2F7',
   glow: '#F3B07A',
   card: '#FFFFFF',
+  cardWash: 'rgba(255, 255, 255, 0.5)',
+  outline: '#D6D3D1',
   field: '#F3F1EC',
   text: '#1C1917',
   heading: '#4E3629',

@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { PreviewUser } from '../../dev/browser/PreviewUser';
-import { PHONE } from '../../dev/browser/screenSizes';
+import { PHONE, SMALL_PHONE } from '../../dev/browser/screenSizes';
 import { TOUR_TIME } from '../../dev/browser/tours';
 import { servePreview } from '../../dev/scripts/previewServer';
 
@@ -82,4 +82,14 @@ export async function drag(user: PreviewUser, ...fingers) {
     });
   }
   await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+/** Declares the tests once for each phone. */
+export function onBothPhones(declare: () => void) {
+  for (const screenSize of [PHONE, SMALL_PHONE]) {
+    test.describe(`at ${screenSize.width} wide`, () => {
+      test.use({ screenSize });
+      declare();
+    });
+  }
 }

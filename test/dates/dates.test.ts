@@ -3,6 +3,7 @@ import fc from 'fast-check';
 
 import {
   formatDate,
+  formatDateList,
   isWorkDate,
   localDate,
   millisecondsToMidnight,
@@ -75,4 +76,9 @@ test.each([
   [null, 'Added Jan 14, 2027, 10:42'],
 ])('a photo with the EXIF time %j shows %s', (exifTime, shown) => {
   expect(formatPhotoTime(timeTaken(exifTime, local('2027-01-14T10:42')))).toBe(shown);
+});
+
+test('chosen dates are listed in runs, by month', () => {
+  const dates = ['2027-01-22', '2027-01-20', '2028-02-01', '2027-01-25', '2027-01-21'];
+  expect(formatDateList(dates, '2027-01-14')).toBe('Jan 20–22, 25 · Feb 1 (2028)');
 });

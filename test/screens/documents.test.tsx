@@ -47,7 +47,7 @@ test('if the save fails, the text stays with the reason', async () => {
   expect(field('Body')).toHaveDisplayValue('Primer');
   phone.beforeStep = () => undefined;
   await tap('Back');
-  sees('Untitled');
+  sees('Primer', /^Untitled · /);
 });
 
 test('a deleted document does not come back with a late save', async () => {
@@ -69,4 +69,16 @@ test('Done closes the keyboard, and is there only while it is open', async () =>
     },
   );
   expect(dismiss).toHaveBeenCalledTimes(1);
+});
+
+test('a title over its limit does not keep the body from being saved', async () => {
+  await fill({ Title: 'Suppliers' });
+  await settle(700);
+  await fill({ Title: 'x'.repeat(101), Body: 'Primer' });
+  await settle(700);
+  expect(phone.sql('SELECT title, body FROM documents WHERE position > 2')).toEqual([
+    { title: 'Suppliers', body: 'Primer' },
+  ]);
+  await tap('Back');
+  sees('Leave without saving?');
 });

@@ -44,7 +44,9 @@ test('set up, log a job with pay, see the mark and the profit, and delete it', a
   await tap('Workers', 'Add worker');
   await fill({ Name: 'Min', Contact: '01012345678' });
   await tap('Save');
-  sees('Min', '01012345678');
+  sees('Min', '010-1234-5678');
+  await tap('Call Min');
+  expect(phone.dialled).toEqual(['01012345678']);
 
   await tap('Back', 'Worker', 'Min');
   await fill({ 'Labour cost': '200,000' });
@@ -58,7 +60,10 @@ test('set up, log a job with pay, see the mark and the profit, and delete it', a
   expect(phone.sql('SELECT * FROM jobs')).toHaveLength(1);
 
   await tap(/^Bathroom/, 'Delete');
-  sees('Delete “Bathroom waterproofing”?', /0 photos and the pay of 1 worker/);
+  sees(
+    'Delete “Bathroom waterproofing”?',
+    'This also removes the pay of 1 worker. It cannot be undone.',
+  );
   await tap('Delete', 'Back');
   expect(marks()).toEqual([]);
 });
@@ -90,7 +95,7 @@ test('two workers of one name show their contacts, and a deleted one can still b
   await tap('Workers', '이하늘', 'Delete');
   sees(/This worker is on 1 job\./);
   await tap('Delete', 'Back', /January 13,/, /Profit/, 'Workers on this job', 'Worker');
-  sees('Min (010-0000-0001)');
+  expect(button('Min (010-0000-0001)')).toBeOnTheScreen();
   await tap('Min (010-0000-0002)', /^이하늘 \(deleted\)/);
   await fill({ 'Labour cost': '77' });
   await tap('Add (Modify)');

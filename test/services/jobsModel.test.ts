@@ -77,7 +77,7 @@ const MOVES = {
   },
   async replaceWorker(app, model) {
     await app.workers.remove(model.workers.shift());
-    model.workers.push(await addWorker(app, 'Min'));
+    model.workers.push(await addWorker(app, app.newId().slice(0, 8)));
   },
 };
 

@@ -11,6 +11,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+// React records a stack for each element, and at Jest's depth of 100 that is a fifth of the run.
+Error.stackTraceLimit = 8;
+
 // The dropdown opens only once it has measured itself.
 View.prototype.measureInWindow = (report) => report(0, 100, 150, 52);
 

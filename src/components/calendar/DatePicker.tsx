@@ -1,31 +1,31 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
 import { MonthCalendar } from './MonthCalendar';
 import { monthOf } from '../../domain/dates';
-import type { WorkDate } from '../../domain/records';
+import type { Month, WorkDate } from '../../domain/records';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 
 interface Props {
-  /** The picker opens on this date's month. */
-  near: WorkDate;
+  month: Month;
   selected: WorkDate[];
+  taken?: WorkDate[];
+  onMonthChange: (month: Month) => void;
   onPressDate: (date: WorkDate) => void;
 }
 
-export function DatePicker({ near, ...choice }: Props): ReactElement {
+export function DatePicker(choice: Props): ReactElement {
+  const { month, onMonthChange } = choice;
   const { ledger } = useServices();
   const today = useToday();
-  const [month, setMonth] = useState(monthOf(near));
   const { data } = useLiveQuery(useCallback(() => ledger.month(month), [ledger, month]));
   return (
     <MonthCalendar
-      month={month}
+      fixedHeight
       today={today}
       jobsPerDate={data?.jobsPerDate}
-      onMonthChange={setMonth}
-      onToday={() => setMonth(monthOf(today))}
+      onToday={() => onMonthChange(monthOf(today))}
       {...choice}
     />
   );

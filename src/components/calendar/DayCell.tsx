@@ -11,6 +11,8 @@ import { AppText } from '../AppText';
 export interface GridState {
   today: WorkDate;
   selected: WorkDate[];
+  /** Dates that cannot be chosen, because they have the job already. */
+  taken?: WorkDate[];
   /** Undefined until the month has been read. */
   jobsPerDate: Record<WorkDate, number> | undefined;
   cellHeight: number;
@@ -24,17 +26,27 @@ interface CellProps {
   jobs: number | undefined;
   isToday: boolean;
   selected: boolean;
+  taken: boolean;
   height: number;
   onPress: (date: WorkDate) => void;
 }
 
-const Cell = memo(function Cell({ date, jobs, isToday, selected, height, onPress }: CellProps) {
+const Cell = memo(function Cell({
+  date,
+  jobs,
+  isToday,
+  selected,
+  taken,
+  height,
+  onPress,
+}: CellProps) {
   const spokenJobs = jobs === undefined ? '' : `, ${jobs ? countOf(jobs, 'job') : 'no jobs'}`;
   return (
     <Pressable
       testID={`day-${date}`}
       role="button"
-      aria-label={formatDate(date, 'spoken') + spokenJobs}
+      aria-label={formatDate(date, 'spoken') + spokenJobs + (taken ? ', taken' : '')}
+      disabled={taken}
       accessibilityState={{ selected }}
       accessibilityHint={isToday ? 'Today' : undefined}
       onPress={() => onPress(date)}
@@ -43,11 +55,12 @@ const Cell = memo(function Cell({ date, jobs, isToday, selected, height, onPress
         { minHeight: height },
         (isToday || pressed) && styles.today,
         selected && styles.selected,
+        taken && styles.taken,
       ]}
     >
       <AppText
         color={isToday ? 'accentText' : 'text'}
-        style={(isToday || selected) && styles.bold}
+        style={[(isToday || selected) && styles.bold, taken && styles.struck]}
         inControl
       >
         {Number(date.slice(-2))}
@@ -71,6 +84,7 @@ export function DayCell({ date }: { date?: { dateString: string } }): ReactEleme
       jobs={grid.jobsPerDate && (grid.jobsPerDate[day] ?? 0)}
       isToday={day === grid.today}
       selected={grid.selected.includes(day)}
+      taken={grid.taken?.includes(day) ?? false}
       height={grid.cellHeight}
       onPress={grid.onPressDate}
     />
@@ -88,6 +102,8 @@ const styles = StyleSheet.create({
   },
   today: { backgroundColor: colors.field },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentWash },
+  taken: { opacity: 0.4 },
+  struck: { textDecorationLine: 'line-through' },
   bold: { fontFamily: fonts.bold },
   markSpace: { width: 18, height: 9 },
   mark: { borderTopLeftRadius: 9, borderTopRightRadius: 9, backgroundColor: colors.mark },

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { stepMonth } from '../../domain/dates';
 import type { Month } from '../../domain/records';
+import { useTapShield } from '../../feedback/TapShield';
 import { colors, sizes } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { DayCell, GridContext, type GridState } from './DayCell';
@@ -12,6 +13,7 @@ import { MonthChooser } from './MonthChooser';
 import { MonthHeader } from './MonthHeader';
 
 const WEEKDAYS = [...'SMTWTFS'];
+const WEEKDAYS_HEIGHT = 21;
 const SWIPE_DISTANCE = 40;
 const GRID_THEME: CalendarProps['theme'] = {
   calendarBackground: colors.clear,
@@ -49,13 +51,24 @@ interface Props extends Omit<GridState, 'cellHeight'> {
   month: Month;
   onMonthChange: (month: Month) => void;
   onToday: () => void;
+  /** As high as six weeks, so that in a sheet the arrows stay under the thumb. */
+  fixedHeight?: boolean;
 }
 
 /** The month with its marks and controls, for the home screen and for every date picker. */
-export function MonthCalendar({ month, onMonthChange, onToday, ...grid }: Props): ReactElement {
+export function MonthCalendar({
+  month,
+  onMonthChange,
+  onToday,
+  fixedHeight,
+  ...grid
+}: Props): ReactElement {
   const [choosing, setChoosing] = useState(false);
   // Six weeks must fit above the bar on a short phone.
-  const cellHeight = useWindowDimensions().height < 640 ? 44 : sizes.touch;
+  const { height, fontScale } = useWindowDimensions();
+  const cellHeight = height < 640 ? 44 : sizes.touch;
+  const sixWeeks = 6 * cellHeight + WEEKDAYS_HEIGHT * Math.max(1, fontScale);
+  useTapShield(String(choosing));
 
   const swipe = useMemo(
     () =>
@@ -87,17 +100,19 @@ export function MonthCalendar({ month, onMonthChange, onToday, ...grid }: Props)
           onToday();
         }}
       />
-      {choosing ? (
-        <MonthChooser month={month} onChoose={show} />
-      ) : (
-        <GestureDetector gesture={swipe} touchAction="pan-y">
-          <View testID="month-grid" collapsable={false}>
-            <GridContext value={{ ...grid, cellHeight }}>
-              <Grid month={month} />
-            </GridContext>
-          </View>
-        </GestureDetector>
-      )}
+      <View style={fixedHeight && { minHeight: sixWeeks }}>
+        {choosing ? (
+          <MonthChooser month={month} onChoose={show} />
+        ) : (
+          <GestureDetector gesture={swipe} touchAction="pan-y">
+            <View testID="month-grid" collapsable={false}>
+              <GridContext value={{ ...grid, cellHeight }}>
+                <Grid month={month} />
+              </GridContext>
+            </View>
+          </GestureDetector>
+        )}
+      </View>
     </View>
   );
 }

@@ -15,8 +15,8 @@ export interface Figure {
 
 const AROUND_FIGURES = 2 * (sizes.gutter + 16);
 const DIGIT_WIDTH_EM = 0.62;
-const CAPITAL_WIDTH = 8.2;
-const COLUMN_GAP = 8;
+const CAPITAL_WIDTH = 7.9;
+const COLUMN_GAP = 16;
 
 export const profitColor = (profit: number): ColorName => (profit < 0 ? 'loss' : 'profit');
 
@@ -38,9 +38,8 @@ function fit(figures: Figure[], room: number): { columns: number; fontSize: numb
     const fontSize = [16, 15, 14, 13].find((size) =>
       figures.every(
         ({ label, value }) =>
-          Math.max(label.length * CAPITAL_WIDTH, value.length * size * DIGIT_WIDTH_EM) +
-            COLUMN_GAP <=
-          room / columns,
+          Math.max(label.length * CAPITAL_WIDTH, value.length * size * DIGIT_WIDTH_EM) <=
+          (room + COLUMN_GAP) / columns - COLUMN_GAP,
       ),
     );
     if (fontSize) return { columns, fontSize };
@@ -48,14 +47,25 @@ function fit(figures: Figure[], room: number): { columns: number; fontSize: numb
   return { columns: 1, fontSize: 15 };
 }
 
-export function Figures({ figures }: { figures: Figure[] }): ReactElement {
+interface Props {
+  /** What the figures are of. */
+  caption?: string;
+  figures: Figure[];
+}
+
+export function Figures({ caption, figures }: Props): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, sizes.column) - AROUND_FIGURES;
   const { columns, fontSize } = fit(figures, room / Math.min(fontScale, fontScaleLimits.control));
-  const minWidth = `${Math.floor(100 / columns)}%` as const;
+  const minWidth = `${99.9 / columns}%` as const;
 
   return (
     <View style={styles.grid}>
+      {caption !== undefined && (
+        <AppText variant="caption" style={styles.caption}>
+          {caption}
+        </AppText>
+      )}
       {figures.map(({ label, value, color = 'text' }) => (
         <View key={label} testID={`figure-${label}`} accessible style={[styles.cell, { minWidth }]}>
           <AppText variant="label" inControl>
@@ -77,7 +87,9 @@ export function Figures({ figures }: { figures: Figure[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
+  // Each cell ends in a gap, and the last column's lies in the card's padding.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, marginRight: -COLUMN_GAP },
+  caption: { width: '100%', paddingRight: COLUMN_GAP, marginBottom: -7 },
   cell: { maxWidth: '100%' },
   value: { minHeight: 22 },
 });

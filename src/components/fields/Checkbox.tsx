@@ -9,7 +9,7 @@ import { Icon } from '../Icon';
 
 interface Props {
   label: string;
-  caption: string;
+  caption?: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
 }
@@ -18,11 +18,11 @@ export function Checkbox({ label, caption, checked, onChange }: Props): ReactEle
   return (
     <TapArea onPress={() => onChange(!checked)} style={[layout.row, styles.target]}>
       {checked ? <Icon name="check" variant="Bold" size={28} /> : <View style={styles.ring} />}
-      <View style={layout.fill}>
+      <View style={layout.shrink}>
         <AreaButton role="checkbox" aria-checked={checked} label={label}>
           <AppText variant="strong">{label}</AppText>
         </AreaButton>
-        <AppText variant="caption">{caption}</AppText>
+        {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
       </View>
     </TapArea>
   );

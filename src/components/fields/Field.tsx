@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
   input: { fontSize: 16, backgroundColor: colors.field },
   lit: { backgroundColor: colors.card },
   oneLine: { height: sizes.field },
-  fewLines: { minHeight: 72, maxHeight: 180, paddingTop: 14, paddingBottom: 14 },
+  fewLines: { minHeight: sizes.field, maxHeight: 180, paddingTop: 14, paddingBottom: 14 },
   filling: { flex: 1, overflow: 'hidden' },
   outline: { borderRadius: radii.field, borderWidth: 2 },
   afterLeading: { marginLeft: 26 },

@@ -2,13 +2,15 @@ import type { ReactElement } from 'react';
 
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
+import type { Failure } from '../../domain/errors';
 import { countOf } from '../../domain/text';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../buttons/Button';
 import { InfoCard } from '../cards/InfoCard';
+import { Notice } from '../notices/Notice';
 import { ReadFailure } from '../notices/ReadFailure';
-import { ListRow } from '../rows/ListRow';
+import { ListRow, type ListRowProps } from '../rows/ListRow';
 import type { RowContentProps } from '../rows/RowContent';
 import { RowList } from '../rows/RowList';
 
@@ -18,7 +20,8 @@ interface Props<Row> {
   addLabel: string;
   empty: RowContentProps;
   read: () => Promise<Row[]>;
-  describe: (row: Row) => RowContentProps;
+  describe: (row: Row) => Omit<ListRowProps, 'onPress'>;
+  failure?: Failure | null;
   /** Given a fresh id for a new record, so that saving twice makes one. */
   onOpen: (id: string) => void;
 }
@@ -31,6 +34,7 @@ export function CollectionScreen<Row extends { id: string }>({
   empty,
   read,
   describe,
+  failure,
   onOpen,
 }: Props<Row>): ReactElement {
   const { newId } = useServices();
@@ -40,7 +44,12 @@ export function CollectionScreen<Row extends { id: string }>({
     <Screen
       scrolls={false}
       header={<ScreenHeader title={title} caption={count ? countOf(count, noun) : undefined} />}
-      footer={<Button label={addLabel} icon="add" onPress={() => onOpen(newId())} />}
+      footer={
+        <>
+          <Notice says={failure} icon="info" />
+          <Button label={addLabel} icon="add" onPress={() => onOpen(newId())} />
+        </>
+      }
     >
       <RowList
         rows={query.data}

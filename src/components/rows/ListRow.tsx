@@ -3,15 +3,17 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../AppText';
 import { RowContent, type RowContentProps } from './RowContent';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { layout } from '../../theme/layout';
 import { surfaces } from '../../theme/surfaces';
 import { TapArea } from '../buttons/TapArea';
 import { Icon } from '../Icon';
 
-interface Props extends RowContentProps {
+export interface ListRowProps extends RowContentProps {
   onPress: () => void;
-  /** Shown at the end, in place of the arrow. */
   amount?: string;
+  /** A button at the end, in place of the arrow. */
+  action?: ReactElement;
   disabled?: boolean;
   inSheet?: boolean;
 }
@@ -19,31 +21,25 @@ interface Props extends RowContentProps {
 export function ListRow({
   onPress,
   amount,
-  selected,
+  action,
   disabled,
   inSheet,
   ...content
-}: Props): ReactElement {
+}: ListRowProps): ReactElement {
+  const dropsTile = useIsNarrow() && amount !== undefined;
   return (
     <TapArea
       onPress={onPress}
       disabled={disabled}
-      style={[
-        layout.row,
-        surfaces.row,
-        styles.row,
-        selected && surfaces.selected,
-        inSheet && surfaces.sunken,
-      ]}
+      style={[layout.row, surfaces.row, styles.row, inSheet && surfaces.sunken]}
     >
-      <RowContent selected={selected} {...content} />
-      {amount ? (
+      <RowContent {...content} icon={dropsTile ? null : content.icon} />
+      {amount !== undefined && (
         <AppText variant="strong" figures inControl style={styles.amount}>
           {amount}
         </AppText>
-      ) : (
-        <Icon name="next" color="secondary" size={18} />
       )}
+      {action ?? <Icon name="next" color="secondary" size={18} />}
     </TapArea>
   );
 }

@@ -10,26 +10,27 @@ import { Icon, type IconName } from '../Icon';
 export interface RowContentProps {
   title: string;
   caption?: string;
-  /** Without one, the tile shows the title's first letter. */
-  icon?: IconName;
-  selected?: boolean;
+  /** Without one, the tile shows the title's first letter. Null leaves the tile out. */
+  icon?: IconName | null;
 }
 
 /** A tile, a title and a caption: the start of every row. */
-export function RowContent({ title, caption, icon, selected }: RowContentProps): ReactElement {
+export function RowContent({ title, caption, icon }: RowContentProps): ReactElement {
   return (
     <View style={styles.content}>
-      <View aria-hidden style={[layout.centred, styles.tile]}>
-        {icon ? (
-          <Icon name={icon} variant="Bulk" />
-        ) : (
-          <AppText variant="strong" color="accentText" inControl>
-            {[...title][0]?.toUpperCase()}
-          </AppText>
-        )}
-      </View>
+      {icon !== null && (
+        <View aria-hidden style={[layout.centred, styles.tile]}>
+          {icon ? (
+            <Icon name={icon} variant="Bulk" />
+          ) : (
+            <AppText variant="strong" color="accentText" inControl>
+              {[...title][0]?.toUpperCase()}
+            </AppText>
+          )}
+        </View>
+      )}
       <View style={[layout.shrink, layout.spacer]}>
-        <AreaButton label={title} accessibilityState={{ selected }}>
+        <AreaButton label={title}>
           <AppText variant="strong">{title}</AppText>
         </AreaButton>
         {caption ? <AppText variant="caption">{caption}</AppText> : null}

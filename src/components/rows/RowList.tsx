@@ -1,4 +1,4 @@
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, type ScrollView } from 'react-native';
 
 import { ToastSpacer } from '../../feedback/ToastSlot';
@@ -11,7 +11,12 @@ interface Props<Row> {
   rows: Row[] | undefined;
   renderRow: (row: Row) => ReactElement;
   header?: ReactElement;
+  footer?: ReactNode;
   empty?: ReactElement;
+  /** Closer together, for rows of one line. */
+  compact?: boolean;
+  /** What the list is about. A new subject scrolls to the top. */
+  subject?: unknown;
   onEndReached?: () => void;
 }
 
@@ -20,7 +25,10 @@ export function RowList<Row extends { id: string }>({
   rows,
   renderRow,
   header,
+  footer,
   empty,
+  compact,
+  subject,
   onEndReached,
 }: Props<Row>): ReactElement {
   const list = useRef<FlatList<Row>>(null);
@@ -28,6 +36,9 @@ export function RowList<Row extends { id: string }>({
     () => ({ scrollView: () => list.current?.getNativeScrollRef() as ScrollView | undefined }),
     [],
   );
+  useEffect(() => {
+    if (subject) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [subject]);
   return (
     <ScrollAreaContext value={area}>
       <FlatList
@@ -38,11 +49,18 @@ export function RowList<Row extends { id: string }>({
         renderItem={({ item }) => renderRow(item)}
         ListHeaderComponent={header}
         ListEmptyComponent={rows && empty}
-        ListFooterComponent={ToastSpacer}
+        ListFooterComponent={
+          <>
+            {footer}
+            <ToastSpacer />
+          </>
+        }
         onEndReached={onEndReached}
         windowSize={5}
+        // Android would detach a header that holds the focused field once it scrolls out.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layout.column, styles.content]}
+        contentContainerStyle={[layout.column, styles.content, compact && layout.compactStack]}
       />
     </ScrollAreaContext>
   );

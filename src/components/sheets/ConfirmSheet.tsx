@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '../AppText';
 import { Sheet } from './Sheet';
 import { useAction } from '../../hooks/useAction';
 import { Button } from '../buttons/Button';
@@ -12,6 +14,8 @@ interface Props {
   cancelLabel?: string;
   tone?: 'destructive' | 'main';
   disabled?: boolean;
+  /** What confirming will do. It stays in view, with room for two lines, so nothing moves. */
+  outcome?: string;
   /** The sheet closes once this succeeds, and shows why if it does not. */
   onConfirm: () => Promise<unknown>;
   onClose: () => void;
@@ -25,6 +29,7 @@ export function ConfirmSheet({
   cancelLabel = 'Cancel',
   tone = 'destructive',
   disabled,
+  outcome,
   onConfirm,
   onClose,
   children,
@@ -38,6 +43,11 @@ export function ConfirmSheet({
       onClose={onClose}
       actions={
         <>
+          {outcome !== undefined && (
+            <AppText variant="note" aria-live="polite" style={styles.outcome}>
+              {outcome}
+            </AppText>
+          )}
           <Button label={cancelLabel} tone="onCard" grow={1} onPress={onClose} />
           <Button
             label={confirmLabel}
@@ -55,3 +65,5 @@ export function ConfirmSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ outcome: { width: '100%', minHeight: 38 } });

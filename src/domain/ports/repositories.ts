@@ -5,9 +5,9 @@ import type {
   StagingRepository,
 } from './logRepositories';
 import type { SearchTotals, Totals } from '../figures';
+import type { Payee, WorkerPay } from '../payday';
 import type { Period } from '../period';
 import type {
-  DocumentHeading,
   Instant,
   Job,
   JobDraft,
@@ -15,6 +15,7 @@ import type {
   Participant,
   Photo,
   PhotoImport,
+  RatedWorker,
   TextDocument,
   WorkDate,
   Worker,
@@ -30,6 +31,8 @@ export interface RecordTable<Row> {
 
 interface WorkerRepository extends RecordTable<Worker> {
   list(): Promise<Worker[]>;
+  /** By name. All workers, or only those on the job. */
+  ratedFor(job: LoggedJob, who: 'everyone' | 'crew'): Promise<RatedWorker[]>;
   jobCount(id: string): Promise<number>;
 }
 
@@ -48,9 +51,13 @@ export interface PageRequest {
 export interface LedgerRepository {
   job(id: string): Promise<LoggedJob | null>;
   onDate(date: WorkDate): Promise<LoggedJob[]>;
-  latestBefore(date: WorkDate): Promise<LoggedJob | null>;
-  /** Oldest first. */
-  inPeriod(period: Period, page: PageRequest): Promise<LoggedJob[]>;
+  /** The latest job of each of the last few different names, newest first. */
+  latestBefore(date: WorkDate, names: number): Promise<LoggedJob[]>;
+  namesIn(period: Period): Promise<Pick<Job, 'name' | 'workDate'>[]>;
+  /** The largest total first. */
+  payByWorker(period: Period): Promise<WorkerPay[]>;
+  /** Oldest first. With a payee, only the jobs that they were on. */
+  inPeriod(period: Period, page: PageRequest, payee?: Payee): Promise<LoggedJob[]>;
   totals(period: Period): Promise<Totals>;
   jobsPerDate(period: Period): Promise<Record<WorkDate, number>>;
   hasJobs(): Promise<boolean>;
@@ -83,13 +90,13 @@ interface PhotoImportRepository extends RecordTable<PhotoImport> {
 
 export interface DraftRepository extends RecordTable<JobDraft> {
   forNewJobOn(date: WorkDate): Promise<JobDraft | null>;
-  /** Leaves out a new job's draft that holds no text or photo. */
-  unsavedOn(date: WorkDate): Promise<JobDraft[]>;
-  latestUnsaved(): Promise<JobDraft | null>;
+  /** Newest first. Leaves out a new job's draft that holds no text or photo. */
+  unsaved(): Promise<JobDraft[]>;
 }
 
 interface DocumentRepository extends RecordTable<TextDocument> {
-  headings(): Promise<DocumentHeading[]>;
+  /** Newest first, each with only the start of its body. */
+  previews(): Promise<TextDocument[]>;
 }
 
 export interface Repositories {

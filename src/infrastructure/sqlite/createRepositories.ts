@@ -5,9 +5,12 @@ import { photoRepository } from './photoRepository';
 import { profileRepository } from './profileRepository';
 import { searchRepository } from './searchRepository';
 import { stagingRepository } from './stagingRepository';
-import { column, fieldsOf, oneNumber, recordTable } from './tables';
+import { column, fieldsOf, recordTable } from './tables';
+import { workerRepository } from './workerRepository';
 import type { SqlDriver } from '../../domain/ports/database';
 import type { Repositories } from '../../domain/ports/repositories';
+
+const START_OF_BODY = 'substr(ltrim(body, char(9, 10, 32)), 1, 100)';
 
 export function createRepositories(driver: SqlDriver): Repositories {
   return {
@@ -28,15 +31,7 @@ export function createRepositories(driver: SqlDriver): Repositories {
           : driver.run('REPLACE INTO flags VALUES (?, ?)', [name, value]),
       clear: () => driver.exec('DELETE FROM flags'),
     },
-    workers: {
-      ...recordTable(driver, 'workers'),
-      list: () =>
-        driver.all(
-          `SELECT ${fieldsOf('workers')} FROM workers ORDER BY name COLLATE NOCASE, position`,
-        ),
-      jobCount: (id) =>
-        oneNumber(driver, 'SELECT count(*) FROM participants WHERE worker_id = ?', [id]),
-    },
+    workers: workerRepository(driver),
     jobs: {
       ...recordTable(driver, 'jobs'),
       touch: (id, at) => driver.run('UPDATE jobs SET updated_at = ? WHERE id = ?', [at, id]),
@@ -48,9 +43,9 @@ export function createRepositories(driver: SqlDriver): Repositories {
     },
     documents: {
       ...recordTable(driver, 'documents'),
-      headings: () =>
+      previews: () =>
         driver.all(
-          `SELECT ${fieldsOf('documents', { body: 'NULL' })} FROM documents
+          `SELECT ${fieldsOf('documents', { body: START_OF_BODY })} FROM documents
            ORDER BY updated_at DESC, position DESC`,
         ),
     },

@@ -1,11 +1,13 @@
 import { fieldsOf, firstRow, recordTable } from './tables';
+import { differsFrom } from '../../domain/jobInput';
 import type { SqlDriver } from '../../domain/ports/database';
 import type { DraftRepository } from '../../domain/ports/repositories';
+import type { JobDraft } from '../../domain/records';
 
-const DRAFTS = `SELECT ${fieldsOf('drafts')} FROM drafts`;
 const HAS_JOB = 'EXISTS (SELECT 1 FROM jobs WHERE jobs.id = drafts.id)';
-const UNSAVED = `(name || details || income <> '' OR ${HAS_JOB}
-  OR EXISTS (SELECT 1 FROM photos WHERE draft_id = drafts.id))`;
+const HAS_TEXT = "name || details || income <> ''";
+const HAS_PHOTOS = `(EXISTS (SELECT 1 FROM photos WHERE draft_id = drafts.id)
+  OR EXISTS (SELECT 1 FROM photo_imports WHERE job_id = drafts.id))`;
 
 export function draftRepository(driver: SqlDriver): DraftRepository {
   return {
@@ -13,11 +15,16 @@ export function draftRepository(driver: SqlDriver): DraftRepository {
     forNewJobOn: (date) =>
       firstRow(
         driver,
-        `${DRAFTS} WHERE work_date = ? AND NOT ${HAS_JOB} ORDER BY ${UNSAVED} DESC LIMIT 1`,
+        `SELECT ${fieldsOf('drafts')} FROM drafts WHERE work_date = ? AND NOT ${HAS_JOB}
+         ORDER BY ${HAS_TEXT} OR ${HAS_PHOTOS} DESC LIMIT 1`,
         [date],
       ),
-    unsavedOn: (date) => driver.all(`${DRAFTS} WHERE work_date = ? AND ${UNSAVED}`, [date]),
-    latestUnsaved: () =>
-      firstRow(driver, `${DRAFTS} WHERE ${UNSAVED} ORDER BY position DESC LIMIT 1`),
+    unsaved: async () => {
+      const rows = await driver.all<JobDraft & { holdsMoreThanText: number }>(
+        `SELECT ${fieldsOf('drafts')}, ${HAS_JOB} OR ${HAS_PHOTOS} AS holdsMoreThanText FROM drafts
+         WHERE ${HAS_TEXT} OR holdsMoreThanText ORDER BY position DESC`,
+      );
+      return rows.filter((draft) => draft.holdsMoreThanText || differsFrom(null, draft));
+    },
   };
 }

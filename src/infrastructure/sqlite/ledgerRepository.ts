@@ -1,8 +1,9 @@
-import { fieldsOf, jsonListOf, oneNumber } from './tables';
+import { fieldsOf, jsonListOf, oneNumber, placeholders } from './tables';
 import type { Totals } from '../../domain/figures';
 import type { SqlDriver, SqlValue } from '../../domain/ports/database';
 import type { LedgerRepository } from '../../domain/ports/repositories';
 import type { LoggedJob, Participant, Photo } from '../../domain/records';
+import { fold } from '../../domain/searchWords';
 
 const LOGGED_JOBS = `
   SELECT position, ${fieldsOf('jobs')},
@@ -13,6 +14,20 @@ const LOGGED_JOBS = `
 export const TOTALS = `
   count(*) AS jobs, coalesce(sum(income), 0) AS income,
   coalesce(sum((SELECT sum(labor_cost) FROM participants WHERE job_id = jobs.id)), 0) AS labour`;
+
+const HAS_PAYEE = `EXISTS (
+  SELECT 1 FROM participants WHERE job_id = jobs.id
+    AND worker_id IS ? AND (worker_id IS NOT NULL OR worker_name_snapshot = ?))`;
+
+const PAY = 'count(DISTINCT job_date) AS days, sum(labor_cost) AS total';
+const PAY_BY_WORKER = `
+  SELECT workers.id AS workerId, name, ${PAY}
+  FROM workers CROSS JOIN participants ON worker_id = workers.id
+  WHERE job_date BETWEEN ? AND ? GROUP BY workers.position
+  UNION ALL
+  SELECT NULL, worker_name_snapshot, ${PAY} FROM participants
+  WHERE worker_id IS NULL AND job_date BETWEEN ? AND ? GROUP BY +worker_name_snapshot
+  ORDER BY total DESC, name`;
 
 export const NEWEST_FIRST = 'ORDER BY work_date DESC, position DESC';
 
@@ -32,19 +47,40 @@ export async function selectJobs(
 }
 
 export function ledgerRepository(driver: SqlDriver): LedgerRepository {
-  const oneJob = async (clauses: string, value: string): Promise<LoggedJob | null> =>
-    (await selectJobs(driver, `${clauses} LIMIT 1`, [value]))[0] ?? null;
-
   return {
-    job: (id) => oneJob('WHERE id = ?', id),
-    latestBefore: (date) => oneJob(`WHERE work_date < ? ${NEWEST_FIRST}`, date),
+    job: async (id) => (await selectJobs(driver, 'WHERE id = ?', [id]))[0] ?? null,
+    latestBefore: async (date, names) => {
+      const found: LoggedJob[] = [];
+      while (found.length < names) {
+        const [job] = await selectJobs(
+          driver,
+          `WHERE work_date < ? AND folded_name NOT IN ${placeholders(found.length)} ${NEWEST_FIRST} LIMIT 1`,
+          [date, ...found.map(({ name }) => fold(name))],
+        );
+        if (job === undefined) break;
+        found.push(job);
+      }
+      return found;
+    },
+    namesIn: ({ from, to }) =>
+      driver.all('SELECT name, work_date AS workDate FROM jobs WHERE work_date BETWEEN ? AND ?', [
+        from,
+        to,
+      ]),
     onDate: (date) => selectJobs(driver, 'WHERE work_date = ? ORDER BY position', [date]),
-    inPeriod: ({ from, to }, { after, limit }) =>
+    payByWorker: ({ from, to }) => driver.all(PAY_BY_WORKER, [from, to, from, to]),
+    inPeriod: ({ from, to }, { after, limit }, payee) =>
       selectJobs(
         driver,
-        `WHERE (work_date, position) > (?, ?) AND work_date <= ?
+        `WHERE (work_date, position) > (?, ?) AND work_date <= ? ${payee ? `AND ${HAS_PAYEE}` : ''}
          ORDER BY work_date, position LIMIT ?`,
-        [after?.workDate ?? from, after?.position ?? 0, to, limit],
+        [
+          after?.workDate ?? from,
+          after?.position ?? 0,
+          to,
+          ...(payee ? [payee.workerId, payee.name] : []),
+          limit,
+        ],
       ),
     totals: async ({ from, to }) => {
       const [totals] = await driver.all<Totals>(

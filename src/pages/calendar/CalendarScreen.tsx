@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { DayAgenda } from './DayAgenda';
 import { FailedPhotoRow } from './FailedPhotoRow';
 import { Greeting } from './Greeting';
+import { MonthFigures } from './MonthFigures';
 import { PillBar } from './PillBar';
 import { IconButton } from '../../components/buttons/IconButton';
 import { MonthCalendar } from '../../components/calendar/MonthCalendar';
 import { Card } from '../../components/cards/Card';
-import { Figures, moneyFigures } from '../../components/cards/Figures';
 import { Screen } from '../../components/frames/Screen';
 import { ReadFailure } from '../../components/notices/ReadFailure';
 import { monthOf } from '../../domain/dates';
@@ -81,9 +81,11 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): 
         />
       </Card>
       {monthView.latest?.logIsEmpty === false && (
-        <Card>
-          <Figures figures={moneyFigures(monthView.data?.totals)} />
-        </Card>
+        <MonthFigures
+          month={month}
+          totals={monthView.data?.totals}
+          onPress={() => navigation.navigate('Statistics', { month })}
+        />
       )}
       <DayAgenda date={selected} onOpen={openJob} />
     </Screen>

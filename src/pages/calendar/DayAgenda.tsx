@@ -1,5 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 
+import { RepeatOffers } from './RepeatOffers';
 import { AppText } from '../../components/AppText';
 import { InfoCard } from '../../components/cards/InfoCard';
 import { ReadFailure } from '../../components/notices/ReadFailure';
@@ -16,7 +17,7 @@ interface Props {
   onOpen: (slot: JobSlot) => void;
 }
 
-/** The selected date's jobs, and a way back to unsaved work. */
+/** The selected date's jobs or the ones it could repeat, and a way back to unsaved work. */
 export function DayAgenda({ date, onOpen }: Props): ReactElement {
   const { ledger } = useServices();
   const query = useLiveQuery(useCallback(() => ledger.agenda(date), [ledger, date]));
@@ -24,7 +25,7 @@ export function DayAgenda({ date, onOpen }: Props): ReactElement {
   // The last answer may stand for a moment, but never under another month's grid.
   if (!agenda || monthOf(agenda.date) !== monthOf(date)) return <ReadFailure of={[query]} />;
 
-  const { jobs, unsaved } = agenda;
+  const { jobs, drafts } = agenda;
   return (
     <>
       {agenda.logIsEmpty ? (
@@ -38,14 +39,22 @@ export function DayAgenda({ date, onOpen }: Props): ReactElement {
       {jobs.map((job) => (
         <JobRow key={job.id} job={job} onPress={() => onOpen(job)} />
       ))}
-      {unsaved && (
+      {drafts.map((draft) => (
         <ListRow
+          key={draft.id}
           icon="warning"
           title="Finish your draft"
-          caption={`${formatDate(unsaved.workDate, 'withWeekday')} · not in totals or backups yet`}
-          onPress={() => onOpen(unsaved)}
+          caption={[
+            formatDate(draft.workDate, 'withWeekday'),
+            draft.name.trim(),
+            'not in totals or backups yet',
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          onPress={() => onOpen(draft)}
         />
-      )}
+      ))}
+      {agenda.repeatable.length > 0 && <RepeatOffers agenda={agenda} onOpen={onOpen} />}
     </>
   );
 }

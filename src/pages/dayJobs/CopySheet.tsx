@@ -1,25 +1,31 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
 import type { DaySheet, OpenSheet } from './dayTypes';
-import { IncomeChoice } from './IncomeChoice';
 import { DatePicker } from '../../components/calendar/DatePicker';
+import { Checkbox } from '../../components/fields/Checkbox';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import type { Job, WorkDate } from '../../domain/records';
-import { countOf } from '../../domain/text';
+import { deletedMembers, participantName } from '../../domain/crew';
+import { formatDateList, monthOf } from '../../domain/dates';
+import { formatWon } from '../../domain/money';
+import type { LoggedJob, WorkDate } from '../../domain/records';
+import { countOf, listOf } from '../../domain/text';
 import { useToaster } from '../../feedback/toaster';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';
 
 interface Props {
-  job: Job;
+  job: LoggedJob;
   sheet: DaySheet;
   openSheet: OpenSheet;
 }
 
 export function CopySheet({ job, sheet, openSheet }: Props): ReactElement {
-  const { copies } = useServices();
+  const { copies, ledger } = useServices();
   const toaster = useToaster();
-  const { dates = [], withIncome = false } = sheet;
-  const chosen = countOf(dates.length, 'date');
+  const { dates = [], month = monthOf(job.workDate), withIncome = false } = sheet;
+  const taken = useLiveQuery(
+    useCallback(() => ledger.datesTakenBy(job.name, month), [ledger, job.name, month]),
+  );
   const toggle = (date: WorkDate): void =>
     openSheet({
       ...sheet,
@@ -29,24 +35,36 @@ export function CopySheet({ job, sheet, openSheet }: Props): ReactElement {
   return (
     <ConfirmSheet
       title="Copy to dates"
-      message={
-        dates.length > 0 ? `${chosen} chosen. Photos are not copied.` : 'Tap one date or several.'
+      message={`${listOf(['Photos', ...deletedMembers(job.crew).map(participantName)])} are not copied.`}
+      outcome={
+        dates.length > 0
+          ? `${countOf(dates.length, 'date')}: ${formatDateList(dates, job.workDate)}`
+          : 'Tap one date or several. Those crossed out have this job already.'
       }
       confirmLabel="Copy"
       tone="main"
       disabled={dates.length === 0}
       onConfirm={async () => {
-        await copies.copy(job.id, dates, withIncome);
-        toaster.show(`Copied to ${chosen}`);
+        const ids = await copies.copy(job.id, dates, withIncome);
+        toaster.show(`Copied to ${countOf(ids.length, 'date')}`, () => copies.takeBack(ids));
       }}
       onClose={() => openSheet(null)}
     >
-      <IncomeChoice
-        income={job.income}
-        checked={withIncome}
-        onChange={(checked) => openSheet({ ...sheet, withIncome: checked })}
+      {job.income > 0 && (
+        <Checkbox
+          label="Copy the income too"
+          caption={`Only if ${formatWon(job.income)} is paid again`}
+          checked={withIncome}
+          onChange={(checked) => openSheet({ ...sheet, withIncome: checked })}
+        />
+      )}
+      <DatePicker
+        month={month}
+        selected={dates}
+        taken={taken.latest}
+        onMonthChange={(shown) => openSheet({ ...sheet, month: shown })}
+        onPressDate={toggle}
       />
-      <DatePicker near={job.workDate} selected={dates} onPressDate={toggle} />
     </ConfirmSheet>
   );
 }

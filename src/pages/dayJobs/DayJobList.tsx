@@ -1,51 +1,66 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { OpenSheet, ShowDay } from './dayTypes';
-import { RepeatOffer } from './RepeatOffer';
-import { InfoCard } from '../../components/cards/InfoCard';
+import type { SwitchTo } from './dayTypes';
+import { AppText } from '../../components/AppText';
+import { InView } from '../../components/frames/InView';
+import { Icon } from '../../components/Icon';
 import { JobRow } from '../../components/rows/JobRow';
 import { ListRow } from '../../components/rows/ListRow';
 import type { DayView } from '../../services/jobs/LedgerService';
+import { layout } from '../../theme/layout';
+import { surfaces } from '../../theme/surfaces';
 
 interface Props {
   day: DayView;
-  show: ShowDay;
-  openSheet: OpenSheet;
+  switchTo: SwitchTo;
 }
 
-export const DayJobList = memo(function DayJobList({ day, show, openSheet }: Props): ReactElement {
-  const { slot, jobs, repeatable, newJobDraft, editedJobIds } = day;
+export const DayJobList = memo(function DayJobList({ day, switchTo }: Props): ReactElement {
+  const { slot, jobs, newJobDrafts, editedJobIds } = day;
   const date = slot.workDate;
+  const [openedOn] = useState(day.selected?.id);
   return (
     <View testID="job-list" style={styles.list}>
       {jobs.length === 0 && (
-        <InfoCard icon="job" title="No jobs on this date">
-          {repeatable && <RepeatOffer key={date} job={repeatable} date={date} show={show} />}
-        </InfoCard>
+        <View style={[layout.row, surfaces.row, styles.empty]}>
+          <Icon name="job" variant="Bulk" />
+          <AppText variant="strong" style={layout.shrink}>
+            No jobs on this date
+          </AppText>
+        </View>
       )}
       {jobs.map((job) => (
-        <JobRow
-          key={job.id}
-          job={job}
-          selected={job.id === slot.id}
-          overline={
-            job.id !== slot.id && editedJobIds.includes(job.id) ? 'Has unsaved changes' : undefined
-          }
-          onPress={() => show(date, job.id)}
-          onMore={() => openSheet({ kind: 'actions', jobId: job.id })}
-        />
+        <InView key={job.id} when={job.id === openedOn}>
+          <JobRow
+            job={job}
+            selected={job.id === slot.id}
+            overline={
+              job.id !== slot.id && editedJobIds.includes(job.id)
+                ? 'Has unsaved changes'
+                : undefined
+            }
+            onPress={() => switchTo(date, job.id)}
+            onMore={() => switchTo(date, job.id, { kind: 'actions', jobId: job.id })}
+          />
+        </InView>
       ))}
-      {newJobDraft && newJobDraft.id !== slot.id && (
-        <ListRow
-          icon="warning"
-          title="Unsaved new job"
-          caption={newJobDraft.name}
-          onPress={() => show(date, newJobDraft.id)}
-        />
-      )}
+      {newJobDrafts
+        .filter(({ id }) => id !== slot.id)
+        .map(({ id, name }) => (
+          <ListRow
+            key={id}
+            icon="warning"
+            title="Unsaved new job"
+            caption={name}
+            onPress={() => switchTo(date, id)}
+          />
+        ))}
     </View>
   );
 });
 
-const styles = StyleSheet.create({ list: { gap: 8 } });
+const styles = StyleSheet.create({
+  list: { gap: 8 },
+  empty: { paddingHorizontal: 14, paddingVertical: 11 },
+});

@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 
 import { DayEditor } from './DayEditor';
 import type { ShowDay } from './dayTypes';
@@ -8,7 +8,7 @@ import { formatDate } from '../../domain/dates';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
-import type { ScreenProps } from '../../routes/routeParams';
+import type { RouteParams, ScreenProps } from '../../routes/routeParams';
 
 export function DayJobsScreen({ navigation, route }: ScreenProps<'DayJobs'>): ReactElement {
   const { date, jobId } = route.params;
@@ -16,18 +16,19 @@ export function DayJobsScreen({ navigation, route }: ScreenProps<'DayJobs'>): Re
   const today = useToday();
   const query = useLiveQuery(useMemo(() => ledger.dayReader(date, jobId), [ledger, date, jobId]));
   const show = useCallback<ShowDay>(
-    (date, jobId) => navigation.setParams({ date, jobId }),
-    [navigation],
+    (shown, shownJobId) => {
+      const [calendar, opened] = navigation.getState().routes;
+      navigation.setParams({ date: shown, jobId: shownJobId });
+      // Calendar follows a step to another date, but only from a day that was opened on it.
+      if (opened?.key !== route.key || (opened.params as RouteParams['DayJobs']).date === shown)
+        return;
+      navigation.dispatch({
+        ...CommonActions.setParams({ date: shown, chosenOn: today }),
+        source: calendar?.key,
+      });
+    },
+    [navigation, route.key, today],
   );
-
-  // Calendar follows along, so every way back arrives on the date last shown.
-  useEffect(() => {
-    const calendar = navigation.getState().routes[0];
-    navigation.dispatch({
-      ...CommonActions.setParams({ date, chosenOn: today }),
-      source: calendar?.key,
-    });
-  }, [navigation, date, today]);
 
   if (!query.latest) return <LoadingScreen title={formatDate(date, 'withWeekday')} query={query} />;
   const { slot } = query.latest;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { DaySheet, OpenSheet, ShowDay } from './dayTypes';
 import { DatePicker } from '../../components/calendar/DatePicker';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { formatDate } from '../../domain/dates';
+import { formatDate, monthOf } from '../../domain/dates';
 import type { Job } from '../../domain/records';
 import { useToaster } from '../../feedback/toaster';
 import { useServices } from '../../hooks/useServices';
@@ -30,12 +30,16 @@ export function MoveSheet({ job, sheet, openSheet, show }: Props): ReactElement 
       onConfirm={async () => {
         await jobs.move(job.id, target);
         show(target, job.id);
-        toaster.show(`Moved to ${formatDate(target, 'plain')}`);
+        toaster.show(`Moved to ${formatDate(target, 'plain')}`, async () => {
+          await jobs.move(job.id, job.workDate);
+          show(job.workDate, job.id);
+        });
       }}
       onClose={() => openSheet(null)}
     >
       <DatePicker
-        near={target}
+        month={sheet.month ?? monthOf(target)}
+        onMonthChange={(month) => openSheet({ ...sheet, month })}
         selected={[target]}
         onPressDate={(date) => openSheet({ ...sheet, dates: [date] })}
       />

@@ -3,19 +3,20 @@ import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { OpenSheet } from './dayTypes';
-import { FailedImport } from './FailedImport';
+import { FailedPhotos } from './FailedPhotos';
 import type { PhotoPicking } from './usePhotoPicking';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/buttons/Button';
 import { Tappable } from '../../components/buttons/Tappable';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/notices/Notice';
-import { StoredPhoto } from '../../components/StoredPhoto';
+import { StoredPhoto } from '../../components/photos/StoredPhoto';
 import { PHOTOS_PER_JOB } from '../../domain/photoRules';
 import type { ScreenProps } from '../../routes/routeParams';
 import type { JobPhotos } from '../../services/photos/PhotoService';
 import { layout } from '../../theme/layout';
-import { colors, radii, sizes } from '../../theme/tokens';
+import { surfaces } from '../../theme/surfaces';
+import { colors, sizes } from '../../theme/tokens';
 
 const THUMBNAIL = { width: sizes.thumbnail, height: sizes.thumbnail };
 
@@ -34,12 +35,14 @@ export const PhotoStrip = memo(function PhotoStrip({
 }: Props): ReactElement {
   const navigation = useNavigation<ScreenProps<'DayJobs'>['navigation']>();
   const full = photos?.freeSlots === 0;
-  const tile = [layout.centred, styles.tile];
+  const tile = [layout.centred, surfaces.photo, THUMBNAIL];
   return (
     <View testID="photo-strip" style={styles.strip}>
       <AppText variant="label">
         Photos {photos && `${PHOTOS_PER_JOB - photos.freeSlots}/${PHOTOS_PER_JOB}`}
       </AppText>
+      {/* Above the tiles, which would push it out of sight as they arrive. */}
+      <Notice says={picking.failure} />
       <View style={styles.tiles}>
         {!full && (
           <Tappable
@@ -50,19 +53,14 @@ export const PhotoStrip = memo(function PhotoStrip({
             <Icon name="camera" size={26} />
           </Tappable>
         )}
-        {photos?.stored.map(({ id, uri }, index) => (
+        {photos?.stored.map(({ id, file }, index) => (
           <Tappable
             key={id}
             label={`Photo ${index + 1}`}
-            accessibilityHint={uri === null ? 'The file is missing' : undefined}
             style={tile}
             onPress={() => navigation.navigate('PhotoViewer', { jobId, index })}
           >
-            <StoredPhoto
-              uri={uri}
-              size={THUMBNAIL}
-              placeholder={<Icon name="missingPhoto" color="secondary" />}
-            />
+            <StoredPhoto file={file} size={THUMBNAIL} />
           </Tappable>
         ))}
         {photos?.arriving.map(({ id }) => (
@@ -84,10 +82,7 @@ export const PhotoStrip = memo(function PhotoStrip({
           onPress={() => picking.pick('camera')}
         />
       )}
-      <Notice says={picking.failure} />
-      {photos?.failed.map((item) => (
-        <FailedImport key={item.id} item={item} />
-      ))}
+      {photos && <FailedPhotos photos={photos} />}
     </View>
   );
 });
@@ -95,12 +90,6 @@ export const PhotoStrip = memo(function PhotoStrip({
 const styles = StyleSheet.create({
   strip: { gap: 6 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  tile: {
-    ...THUMBNAIL,
-    overflow: 'hidden',
-    borderRadius: radii.tile,
-    backgroundColor: colors.field,
-  },
   add: {
     borderWidth: 2,
     borderStyle: 'dashed',

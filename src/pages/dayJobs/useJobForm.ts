@@ -1,95 +1,69 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { ShowDay } from './dayTypes';
-import { explain, type Failure } from '../../domain/errors';
+import type { Draft } from './useDraft';
 import { jobRules } from '../../domain/formRules';
-import { differsFrom, inputFor } from '../../domain/jobInput';
+import { changedFields } from '../../domain/jobInput';
+import { formatWon } from '../../domain/money';
 import type { Job, JobInput } from '../../domain/records';
 import { useToaster } from '../../feedback/toaster';
 import { useForm, type Form } from '../../hooks/useForm';
-import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServices } from '../../hooks/useServices';
 import type { DayView } from '../../services/jobs/LedgerService';
 
 export interface JobForm extends Form<keyof JobInput> {
   changed: boolean;
-  /** Set while what is typed exists only on the screen. */
-  draftFailure: Failure | null;
-  save: () => void;
+  /** A saved job's name has been typed over, which often means that another job is meant. */
+  renamed: boolean;
+  save: () => Promise<void>;
+  /** Gives the new job's id. */
+  saveAsNew: () => Promise<string>;
   discard: () => Promise<void>;
 }
 
-const DRAFT_NOT_KEPT = {
-  message: 'Your draft could not be kept',
-  detail: 'Save the job before you leave.',
-};
+function describeChange(previous: Job, input: JobInput): string {
+  const fields = changedFields(previous, input);
+  if (fields.includes('name')) return `Changed from “${previous.name}”`;
+  if (!fields.includes('income')) return 'Details changed';
+  const income = `changed from ${formatWon(previous.income)}`;
+  return fields.length === 1 ? `Income ${income}` : `Details changed, and income ${income}`;
+}
 
-export function useJobForm({ slot, selected, draft }: DayView, show: ShowDay): JobForm {
+export function useJobForm({ slot, selected }: DayView, draft: Draft, show: ShowDay): JobForm {
   const { jobs } = useServices();
   const toaster = useToaster();
-  const [typed, setTyped] = useRetainedState<{ jobId: string; input: JobInput } | null>(
-    'typed',
-    null,
-  );
-  const [draftFailure, setDraftFailure] = useState<Failure | null>(null);
-  const overwritten = useRef<Job | null>(null);
+  const { input } = draft;
+  const form = useForm(jobRules, input, draft.type);
+  const changes = changedFields(selected, input);
 
-  const input = useMemo(() => {
-    if (typed?.jobId === slot.id) return typed.input;
-    return draft
-      ? { name: draft.name, details: draft.details, income: draft.income }
-      : inputFor(selected);
-  }, [typed, slot.id, draft, selected]);
-
-  const form = useForm(jobRules, input, (next) => {
-    setTyped({ jobId: slot.id, input: next });
-    jobs.keepDraft(slot, next).then(
-      () => setDraftFailure(null),
-      (error: unknown) => {
-        setDraftFailure(explain(error, DRAFT_NOT_KEPT));
-        // With no stored draft, only the route can say after a relock which job the text is for.
-        show(slot.workDate, slot.id);
-      },
-    );
-  });
-
-  const startClean = useEffectEvent(() => {
-    form.clearMessages();
-    overwritten.current = null;
-  });
-  useEffect(() => () => startClean(), [slot.id]);
-
-  const undo = async (previous: Job): Promise<void> => {
-    await jobs.undoOverwrite(previous);
-    overwritten.current = null;
-    setTyped(null);
-  };
-
-  const save = async (): Promise<void> => {
-    const outcome = await jobs.save(slot, input);
-    // A double tap's second save changes nothing, and must not take the Undo away.
-    if (outcome.change === 'overwrote') overwritten.current = outcome.previous;
-    const previous = overwritten.current;
-    if (previous) toaster.show('Job changed', () => undo(previous));
-    else toaster.show('Job saved');
-    setDraftFailure(null);
-    Keyboard.dismiss();
-  };
+  const clearMessages = useEffectEvent(form.clearMessages);
+  useEffect(() => () => clearMessages(), [slot.id]);
 
   return {
     ...form,
-    draftFailure,
-    changed: differsFrom(selected, input),
-    save: () =>
-      form.submit(() => {
-        show(slot.workDate, slot.id);
-        return save();
-      }),
+    changed: changes.length > 0,
+    renamed: selected !== null && changes.includes('name'),
+    save: async () => {
+      show(slot.workDate, slot.id);
+      const outcome = await jobs.save(slot, input);
+      draft.markSaved();
+      Keyboard.dismiss();
+      if (outcome.change !== 'overwrote') return toaster.show('Job saved');
+      const { previous } = outcome;
+      toaster.show(describeChange(previous, input), () =>
+        jobs.undoOverwrite(previous).then(draft.forget),
+      );
+    },
+    saveAsNew: async () => {
+      const id = await jobs.saveAsNew(slot.id, input);
+      draft.forget();
+      show(slot.workDate, id);
+      toaster.show('Job added');
+      return id;
+    },
     discard: async () => {
-      await jobs.discardDraft(slot.id);
-      setTyped({ jobId: slot.id, input: inputFor(selected) });
-      setDraftFailure(null);
+      await draft.discard();
       form.clearMessages();
     },
   };

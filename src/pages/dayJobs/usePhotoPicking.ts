@@ -1,19 +1,17 @@
 import { useMemo, useState } from 'react';
 
 import type { OpenSheet } from './dayTypes';
-import type { Failure } from '../../domain/errors';
 import type { JobSlot } from '../../domain/records';
-import { useAction } from '../../hooks/useAction';
+import { useAction, type Action } from '../../hooks/useAction';
 import { usePresence } from '../../hooks/usePresence';
 import { useServices } from '../../hooks/useServices';
 
-export interface PhotoPicking {
+export interface PhotoPicking extends Pick<Action, 'failure' | 'clearFailure'> {
   pick: (source: 'camera' | 'album') => void;
   openSettings: () => void;
   cameraRefusal: 'denied' | 'blocked' | null;
   /** Whether this job's last photo came from the camera, so that another is likely. */
   justShot: boolean;
-  failure: Failure | null;
 }
 
 const FAILURES = {
@@ -27,7 +25,7 @@ const FAILURES = {
 
 export function usePhotoPicking(slot: JobSlot, openSheet: OpenSheet): PhotoPicking {
   const { picker } = useServices();
-  const { run, failure } = useAction();
+  const { run, failure, clearFailure } = useAction(slot.id);
   const [cameraRefusal, setCameraRefusal] = useState<PhotoPicking['cameraRefusal']>(null);
   const [shotFor, setShotFor] = useState<string | null>(null);
 
@@ -42,6 +40,7 @@ export function usePhotoPicking(slot: JobSlot, openSheet: OpenSheet): PhotoPicki
   return useMemo(
     () => ({
       failure,
+      clearFailure,
       cameraRefusal,
       justShot: shotFor === slot.id,
       openSettings: () => run(() => picker.openSettings(), FAILURES.settings),
@@ -58,6 +57,6 @@ export function usePhotoPicking(slot: JobSlot, openSheet: OpenSheet): PhotoPicki
           openSheet(null);
         }, FAILURES[source]),
     }),
-    [picker, run, failure, cameraRefusal, shotFor, slot, openSheet],
+    [picker, run, failure, clearFailure, cameraRefusal, shotFor, slot, openSheet],
   );
 }

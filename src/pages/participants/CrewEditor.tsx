@@ -1,55 +1,49 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { PayCard } from './PayCard';
+import { MemberRow, OfferRow } from './PayRows';
 import { usePayForm } from './usePayForm';
 import { Button } from '../../components/buttons/Button';
 import { TextLink } from '../../components/buttons/TextLink';
 import { Card } from '../../components/cards/Card';
 import { Figures, moneyFigures } from '../../components/cards/Figures';
 import { InfoCard } from '../../components/cards/InfoCard';
+import { InView } from '../../components/frames/InView';
 import { Screen } from '../../components/frames/Screen';
 import { ScreenHeader } from '../../components/frames/ScreenHeader';
-import { ListRow } from '../../components/rows/ListRow';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { participantName } from '../../domain/crew';
+import { RowList } from '../../components/rows/RowList';
+import { SectionLabel } from '../../components/rows/SectionLabel';
+import { distinctNames, participantName, payNoteOf, workersToOffer } from '../../domain/crew';
+import { formatDate } from '../../domain/dates';
 import { totalsOf } from '../../domain/figures';
-import { formatWon } from '../../domain/money';
-import type { LoggedJob, Participant, Worker } from '../../domain/records';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useRetainedState } from '../../hooks/useRetainedState';
+import type { Participant } from '../../domain/records';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import type { CrewView } from '../../services/CrewService';
+import { layout } from '../../theme/layout';
 
-interface Props {
-  job: LoggedJob;
-  workers: Worker[];
+const NEXT_OFFER = 90;
+
+interface Props extends CrewView {
   onOpenWorkers: () => void;
 }
 
 export function CrewEditor({ job, workers, onOpenWorkers }: Props): ReactElement {
   const form = usePayForm(job);
-  const guard = useLeaveGuard(form.unsaved);
-  const [removing, setRemoving] = useRetainedState<Participant | undefined>('removing', undefined);
+  const hasRoomForIncome = !useIsNarrow();
+  const names = useMemo(() => distinctNames(workers), [workers]);
+  const offered = useMemo(() => workersToOffer(workers, job.crew), [workers, job.crew]);
 
-  const removal = removing && (
-    <ConfirmSheet
-      title={`Take ${removing.workerNameSnapshot} off this job?`}
-      message={`Their pay of ${formatWon(removing.laborCost)} comes off the job’s labour.`}
-      confirmLabel="Delete"
-      onConfirm={() => form.remove(removing)}
-      onClose={() => setRemoving(undefined)}
-    />
-  );
+  const nameOf = (member: Participant): string => {
+    const worker = workers.find(({ id }) => id === member.workerId);
+    return (
+      (worker?.name === member.workerNameSnapshot && names.get(worker.id)) ||
+      participantName(member)
+    );
+  };
 
-  return (
-    <Screen
-      header={<ScreenHeader title="Job Participants" caption={job.name} />}
-      subject={form.participantId}
-      sheet={guard.sheet ?? removal}
-      summary={
-        <Card>
-          <Figures figures={moneyFigures(totalsOf([job]), 'Total labour')} />
-        </Card>
-      }
-    >
+  const header = (
+    <View style={layout.compactStack}>
       {workers.length === 0 && (
         <InfoCard
           icon="crew"
@@ -60,19 +54,59 @@ export function CrewEditor({ job, workers, onOpenWorkers }: Props): ReactElement
         </InfoCard>
       )}
       {(workers.length > 0 || form.editing) && (
-        <PayCard form={form} workers={workers} onDelete={() => setRemoving(form.editing)} />
+        <InView when={form.loads}>
+          <PayCard {...{ form, job, workers, names }} />
+        </InView>
       )}
+      {job.crew.length > 0 && <SectionLabel text={`On this job · ${job.crew.length}`} />}
       {job.crew.map((member) => (
-        <ListRow
+        <InView
           key={member.id}
-          title={participantName(member)}
-          caption={workers.find(({ id }) => id === member.workerId)?.contact}
-          amount={formatWon(member.laborCost)}
-          selected={member.id === form.participantId}
-          onPress={() => form.edit(member)}
-        />
+          when={member.workerId === form.justSaved?.workerId && form.justSaved}
+          roomBelow={NEXT_OFFER}
+        >
+          <MemberRow
+            name={nameOf(member)}
+            pay={member.laborCost}
+            note={payNoteOf(member, workers)}
+            selected={member.id === form.editing?.id}
+            onPress={() => form.edit(member)}
+          />
+        </InView>
       ))}
-      {workers.length > 0 && <TextLink label="Register someone new" onPress={onOpenWorkers} />}
+      {offered.length > 0 && <SectionLabel text="Tap to add" />}
+    </View>
+  );
+
+  return (
+    <Screen
+      scrolls={false}
+      header={
+        <ScreenHeader
+          title="Job Participants"
+          caption={`${formatDate(job.workDate, 'monthAndDay')} · ${job.name}`}
+        />
+      }
+      sheet={form.question}
+      summary={
+        <Card compact>
+          <Figures
+            figures={moneyFigures(totalsOf([job]), 'Total labour').slice(hasRoomForIncome ? 0 : 1)}
+          />
+        </Card>
+      }
+    >
+      <RowList
+        compact
+        rows={offered}
+        header={header}
+        renderRow={(worker) => (
+          <OfferRow worker={worker} name={names.get(worker.id) ?? worker.name} onAdd={form.add} />
+        )}
+        footer={
+          workers.length > 0 && <TextLink label="Register someone new" onPress={onOpenWorkers} />
+        }
+      />
     </Screen>
   );
 }

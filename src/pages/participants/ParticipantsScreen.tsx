@@ -11,13 +11,8 @@ export function ParticipantsScreen({
   route,
 }: ScreenProps<'Participants'>): ReactElement {
   const { jobId } = route.params;
-  const { ledger, workers } = useServices();
-  const query = useLiveQuery(
-    useCallback(
-      async () => ({ job: await ledger.job(jobId), workers: await workers.list() }),
-      [ledger, workers, jobId],
-    ),
-  );
+  const { crew } = useServices();
+  const query = useLiveQuery(useCallback(() => crew.open(jobId), [crew, jobId]));
   if (!query.data) return <LoadingScreen title="Job Participants" query={query} />;
   return <CrewEditor {...query.data} onOpenWorkers={() => navigation.navigate('Workers')} />;
 }

@@ -1,60 +1,70 @@
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { AppText } from '../../components/AppText';
-import { Tappable } from '../../components/buttons/Tappable';
+import { AreaButton, TapArea } from '../../components/buttons/TapArea';
 import { ChoiceField } from '../../components/fields/ChoiceField';
-import type { Worker } from '../../domain/records';
+import type { RatedWorker } from '../../domain/records';
+import { shieldTaps } from '../../feedback/TapShield';
 import { usePresence } from '../../hooks/usePresence';
+import type { CrewView } from '../../services/CrewService';
+import { layout } from '../../theme/layout';
 import { colors, radii, sizes } from '../../theme/tokens';
 
-interface Option {
-  id: string;
-  label: string;
-}
+const TITLE = 'Saved workers';
 
-interface Props {
-  workers: Worker[];
-  chosenId: string | null;
-  /** Shown for a participant whose worker is no longer in the list. */
-  fallback: string;
+interface Props extends CrewView {
+  names: Map<string, string>;
+  value: string;
   error: string | undefined;
-  onChoose: (workerId: string) => void;
-}
-
-function optionsFor(workers: Worker[]): Option[] {
-  const uses = new Map<string, number>();
-  for (const { name } of workers) uses.set(name, (uses.get(name) ?? 0) + 1);
-  return workers.map(({ id, name, contact }) => ({
-    id,
-    label: uses.get(name) === 1 ? name : `${name} (${contact || 'no contact'})`,
-  }));
+  onChoose: (worker: RatedWorker) => void;
 }
 
 /** The library's list, opened from a field of our own, which has a role and a pressed state. */
 export function WorkerDropdown({
+  job,
   workers,
-  chosenId,
-  fallback,
+  names,
+  value,
   error,
   onChoose,
 }: Props): ReactElement {
   const list = useRef<IDropdownRef>(null);
-  const options = useMemo(() => optionsFor(workers), [workers]);
   // The list is a native modal, which would stay above the lock's cover.
   usePresence('background', () => list.current?.close());
 
-  const choose = ({ id }: Option): void => {
+  const choose = (worker: RatedWorker): void => {
     list.current?.close();
-    onChoose(id);
+    shieldTaps();
+    onChoose(worker);
+  };
+
+  const renderOption = (worker: RatedWorker): ReactElement => {
+    const name = names.get(worker.id) ?? worker.name;
+    const mark = job.crew.some(({ workerId }) => workerId === worker.id)
+      ? 'On this job'
+      : undefined;
+    return (
+      <TapArea onPress={() => choose(worker)} style={[layout.row, styles.option]}>
+        <AreaButton label={name} accessibilityHint={mark} />
+        <AppText style={layout.fill} aria-hidden>
+          {name}
+        </AppText>
+        {mark && (
+          <AppText variant="chip" color="accentText" inControl>
+            {mark}
+          </AppText>
+        )}
+      </TapArea>
+    );
   };
 
   return (
     <View>
       <ChoiceField
         label="Worker"
-        value={options.find(({ id }) => id === chosenId)?.label ?? fallback}
+        value={value}
         icon="down"
         error={error}
         onPress={() => {
@@ -65,8 +75,8 @@ export function WorkerDropdown({
       <Dropdown
         ref={list}
         mode="modal"
-        data={options}
-        labelField="label"
+        data={workers}
+        labelField="name"
         valueField="id"
         placeholder=""
         onChange={choose}
@@ -76,13 +86,17 @@ export function WorkerDropdown({
         backgroundColor={colors.scrim}
         style={styles.anchor}
         containerStyle={styles.list}
-        flatListProps={{ accessibilityLabel: 'Saved workers', role: 'group' }}
+        flatListProps={{
+          accessibilityLabel: TITLE,
+          role: 'group',
+          ListHeaderComponent: (
+            <AppText variant="title" role="heading" style={styles.title}>
+              {TITLE}
+            </AppText>
+          ),
+        }}
         renderRightIcon={() => null}
-        renderItem={(option: Option) => (
-          <Tappable label={option.label} onPress={() => choose(option)} style={styles.option}>
-            <AppText>{option.label}</AppText>
-          </Tappable>
-        )}
+        renderItem={renderOption}
       />
     </View>
   );
@@ -98,10 +112,6 @@ const styles = StyleSheet.create({
     borderWidth: 0,
     borderRadius: radii.card,
   },
-  option: {
-    minHeight: sizes.field,
-    justifyContent: 'center',
-    paddingHorizontal: 20,
-    paddingVertical: 8,
-  },
+  title: { paddingHorizontal: 20, paddingVertical: 10 },
+  option: { minHeight: sizes.field, paddingHorizontal: 20, paddingVertical: 8 },
 });

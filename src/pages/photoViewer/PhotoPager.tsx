@@ -4,13 +4,13 @@ import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { StoredPhoto } from '../../components/StoredPhoto';
+import { StoredPhoto } from '../../components/photos/StoredPhoto';
 import type { PixelSize } from '../../domain/photoRules';
-import type { ShownPhoto } from '../../services/photos/PhotoService';
+import type { Photo } from '../../domain/records';
 import { layout } from '../../theme/layout';
 
 interface Props {
-  photos: ShownPhoto[];
+  photos: Photo[];
   startAt: number;
   onShow: (index: number) => void;
 }
@@ -39,9 +39,9 @@ export function PhotoPager({ photos, startAt, onShow }: Props): ReactElement {
           onIndexChange={onShow}
           windowSize={3}
           tapOnEdgeToItem={false}
-          renderItem={({ uri, width, height }) => (
+          renderItem={({ file, width, height }) => (
             <StoredPhoto
-              uri={uri}
+              file={file}
               size={fitContainer(width / height, frame)}
               zoomable
               placeholder={missing}

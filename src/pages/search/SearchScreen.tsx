@@ -1,97 +1,116 @@
-import { useCallback, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
 
+import { PhotoGroup } from './PhotoGroup';
+import { SearchField } from './SearchField';
 import { SearchResult } from './SearchResult';
-import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/buttons/IconButton';
+import { SearchSummary, type SearchView } from './SearchSummary';
+import { SelectionBar } from './SelectionBar';
+import { usePhotoSelection } from './usePhotoSelection';
+import { useSearch } from './useSearch';
+import { Chip } from '../../components/buttons/Chip';
 import { InfoCard } from '../../components/cards/InfoCard';
-import { Field } from '../../components/fields/Field';
 import { Screen } from '../../components/frames/Screen';
 import { ScreenHeader } from '../../components/frames/ScreenHeader';
-import { Icon } from '../../components/Icon';
 import { ReadFailure } from '../../components/notices/ReadFailure';
 import { RowList } from '../../components/rows/RowList';
-import { exactWords } from '../../domain/searchWords';
-import { cleanLine, countOf } from '../../domain/text';
-import { useJobPages } from '../../hooks/useJobPages';
+import type { Photo } from '../../domain/records';
+import { isBlank } from '../../domain/text';
+import { usePhotoSharing } from '../../hooks/usePhotoSharing';
 import { useRetainedState } from '../../hooks/useRetainedState';
-import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../routes/routeParams';
 import { layout } from '../../theme/layout';
 
-export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
-  const { search } = useServices();
-  const [typed, setTyped] = useRetainedState('typed', '');
-  const term = cleanLine(typed);
-  const pages = useJobPages(
-    useCallback(async (page) => search.jobs(await search.wordsOf(term), page), [search, term]),
-  );
-  // The last results stay until the next arrive, so the list does not blink at each letter.
-  const shown = pages.loaded ?? (pages.latest?.jobs.length ? pages.latest : undefined);
-  const found = shown?.jobs.length ?? 0;
+const EMPTY = {
+  query: {
+    icon: 'search',
+    title: 'Find any job',
+    caption: 'Parts of words are enough, in any order.',
+  },
+  jobs: { icon: 'search', title: 'No jobs match', caption: 'Try fewer words, or a worker’s name.' },
+  photos: { icon: 'album', title: 'These jobs have no photos' },
+} as const;
+
+export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
+  const [typed, setTyped] = useRetainedState('typed', route.params?.query ?? '');
+  const [view, setView] = useRetainedState<SearchView>('view', 'jobs');
+  const { words, jobs, loadMore, totals, reads } = useSearch(typed, view === 'photos');
+  const selection = usePhotoSelection(words);
+  const sharing = usePhotoSharing(selection.chosen);
+
+  const hasRows = Boolean(jobs?.length);
+  const mayHaveMatches = hasRows || (view === 'photos' && words.length > 0 && totals?.jobs !== 0);
+
+  const openPhoto = ({ id }: Photo): void => {
+    const index = (jobs ?? []).flatMap((job) => job.photos).findIndex((photo) => photo.id === id);
+    navigation.navigate('SearchPhotos', { words, index });
+  };
 
   return (
     <Screen
       scrolls={false}
+      sheet={sharing.sheet}
       header={
         <View style={layout.stack}>
-          <ScreenHeader title="Search jobs" />
-          <Field
-            label="Search"
-            hideLabel
-            placeholder="Name, details or worker"
-            autoFocus={navigation.isFocused()}
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="search"
+          <ScreenHeader title="Search jobs">
+            {selection.chosen ? <Chip label="Cancel" onPress={selection.stop} /> : undefined}
+          </ScreenHeader>
+          <SearchField
+            autoFocus={navigation.isFocused() && typed === ''}
             value={typed}
-            onChangeText={setTyped}
-            leading={<Icon name="search" size={20} />}
-            trailing={
-              typed === '' ? undefined : (
-                <IconButton
-                  label="Clear"
-                  icon="close"
-                  ground="clear"
-                  ink="secondary"
-                  onPress={() => setTyped('')}
-                />
-              )
-            }
+            onChangeText={(text) => {
+              setTyped(text);
+              selection.stop();
+            }}
           />
         </View>
       }
+      footer={
+        view === 'photos' && hasRows && <SelectionBar selection={selection} sharing={sharing} />
+      }
     >
       <RowList
-        rows={shown?.jobs}
-        onEndReached={pages.loadMore}
+        key={view}
+        rows={jobs}
+        subject={words}
+        onEndReached={loadMore}
         header={
-          found > 0 ? (
-            <AppText variant="label">
-              {shown?.hasMore ? `More than ${found} jobs` : countOf(found, 'job')}
-            </AppText>
-          ) : (
-            <ReadFailure of={[pages]} />
-          )
+          <>
+            <ReadFailure of={reads} />
+            {mayHaveMatches && (
+              <SearchSummary
+                totals={totals}
+                view={view}
+                onView={(chosen) => {
+                  Keyboard.dismiss();
+                  selection.stop();
+                  setView(chosen);
+                }}
+              />
+            )}
+          </>
         }
         empty={
-          term === '' ? (
-            <InfoCard icon="search" title="Find any job" caption="Part of a word is enough." />
+          <InfoCard
+            {...(mayHaveMatches ? EMPTY.photos : EMPTY[isBlank(typed) ? 'query' : 'jobs'])}
+          />
+        }
+        renderRow={(job) =>
+          view === 'jobs' ? (
+            <SearchResult
+              job={job}
+              words={words}
+              onPress={() => navigation.navigate('DayJobs', { date: job.workDate, jobId: job.id })}
+            />
           ) : (
-            <InfoCard
-              icon="search"
-              title="No jobs match"
-              caption="Try a shorter word, or a worker’s name."
+            <PhotoGroup
+              job={job}
+              chosen={selection.chosen}
+              onPress={selection.chosen ? selection.toggle : openPhoto}
+              onLongPress={selection.toggle}
             />
           )
         }
-        renderRow={(job) => (
-          <SearchResult
-            job={job}
-            words={exactWords(term)}
-            onPress={() => navigation.navigate('DayJobs', { date: job.workDate, jobId: job.id })}
-          />
-        )}
       />
     </Screen>
   );

@@ -3,11 +3,13 @@ import { View } from 'react-native';
 
 import type { Statistics } from './useStatistics';
 import { Button } from '../../components/buttons/Button';
+import { Segments } from '../../components/buttons/Segments';
 import { Card } from '../../components/cards/Card';
 import { Figures, moneyFigures, type Figure } from '../../components/cards/Figures';
 import { InfoCard } from '../../components/cards/InfoCard';
 import { ChoiceField } from '../../components/fields/ChoiceField';
 import { FieldPair } from '../../components/fields/FieldPair';
+import { InView } from '../../components/frames/InView';
 import { Notice } from '../../components/notices/Notice';
 import { ReadFailure } from '../../components/notices/ReadFailure';
 import { formatDate } from '../../domain/dates';
@@ -15,6 +17,8 @@ import { formatMargin, profitOf, type Totals } from '../../domain/figures';
 import type { Period } from '../../domain/period';
 import { groupDigits } from '../../domain/text';
 import { layout } from '../../theme/layout';
+
+const FIRST_ROWS = 170;
 
 function periodFigures(totals: Totals): Figure[] {
   return [
@@ -67,9 +71,19 @@ export function PeriodSummary({ statistics, onPickEnd }: Props): ReactElement {
         />
       )}
       {totals && totals.jobs > 0 && (
-        <Card>
-          <Figures figures={periodFigures(totals)} />
-        </Card>
+        <InView when={period} roomBelow={FIRST_ROWS} style={layout.stack}>
+          <Card compact>
+            <Figures figures={periodFigures(totals)} />
+          </Card>
+          <Segments
+            value={statistics.view}
+            onChange={statistics.setView}
+            options={[
+              { value: 'jobs', label: 'By job' },
+              { value: 'workers', label: 'By worker' },
+            ]}
+          />
+        </InView>
       )}
     </View>
   );

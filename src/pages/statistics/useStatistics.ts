@@ -2,7 +2,9 @@ import { useCallback } from 'react';
 
 import { monthOf } from '../../domain/dates';
 import type { Totals } from '../../domain/figures';
+import type { WorkerPay } from '../../domain/payday';
 import { periodProblem, wholeMonth, type Period } from '../../domain/period';
+import type { Month } from '../../domain/records';
 import { useJobPages, type JobPages } from '../../hooks/useJobPages';
 import { useLiveQuery, type QueryStatus } from '../../hooks/useLiveQuery';
 import { useRetainedState } from '../../hooks/useRetainedState';
@@ -17,16 +19,21 @@ export interface Statistics {
   query: () => void;
   busy: boolean;
   totals: Totals | undefined;
+  view: 'jobs' | 'workers';
+  setView: (view: Statistics['view']) => void;
   pages: JobPages;
+  workers: WorkerPay[] | undefined;
   reads: QueryStatus[];
 }
 
-export function useStatistics(): Statistics {
+/** Given a month, it starts with that one queried. */
+export function useStatistics(month: Month | undefined): Statistics {
   const { statistics } = useServices();
-  const thisMonth = wholeMonth(monthOf(useToday()));
+  const thisMonth = monthOf(useToday());
+  const [view, setView] = useRetainedState<Statistics['view']>('view', 'jobs');
   const [{ period, queried }, setRequest] = useRetainedState('request', {
-    period: thisMonth,
-    queried: false,
+    period: wholeMonth(month ?? thisMonth),
+    queried: month !== undefined,
   });
   const totals = useLiveQuery(
     useCallback(
@@ -40,7 +47,17 @@ export function useStatistics(): Statistics {
       [statistics, period, queried],
     ),
   );
+  const wantsWorkers = queried && view === 'workers';
+  const workers = useLiveQuery(
+    useCallback(
+      async () => (wantsWorkers ? statistics.byWorker(period) : undefined),
+      [statistics, period, wantsWorkers],
+    ),
+  );
   return {
+    view,
+    setView,
+    workers: workers.data,
     period,
     pages,
     problem: periodProblem(period),
@@ -48,6 +65,6 @@ export function useStatistics(): Statistics {
     query: () => setRequest({ period, queried: true }),
     busy: queried && !totals.data && !totals.failed,
     totals: totals.data,
-    reads: [totals, pages],
+    reads: [totals, pages, workers],
   };
 }

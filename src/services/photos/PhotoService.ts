@@ -28,7 +28,7 @@ export class PhotoService {
   async ofJob(jobId: string): Promise<JobPhotos> {
     const { database, files } = this.context;
     // Imports are listed first, so one that finishes meanwhile is still seen exactly once.
-    const imports = this.importer.imports.get().filter((item) => item.jobId === jobId);
+    const imports = this.importer.ofJob(jobId);
     const rows = await database.read(({ photos }) => photos.ofJob(jobId));
     const stored = await Promise.all(
       rows.map(async (photo) => ({ ...photo, uri: await files.kept.locate(photo.file) })),
@@ -57,7 +57,12 @@ export class PhotoService {
     if (removed) await bestEffort(this.context.files.kept.remove(removed.file));
   }
 
-  share(uri: string): Promise<void> {
-    return this.context.exchange.share(uri, 'image/jpeg');
+  /** An address for an image view. Null when the file has gone. */
+  locate(file: string): Promise<string | null> {
+    return this.context.files.kept.locate(file);
+  }
+
+  locatePicked(item: ImportProgress): string {
+    return this.context.photoPicker.locateCopy(item.sourceUri);
   }
 }

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../AppText';
+
+export function SectionLabel({ text }: { text: string }): ReactElement {
+  return (
+    <AppText variant="label" role="heading" style={styles.label}>
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ label: { paddingTop: 6, paddingHorizontal: 4 } });
