@@ -1,4 +1,5 @@
 import {
+  assemble,
   canBeChoseong,
   combineCharacter,
   disassemble,
@@ -29,6 +30,8 @@ const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
   ς: 'σ',
 };
+// 고 can still become 굏, which is four vowels of 28 endings further on.
+const FURTHEST_GROWTH = 4 * 28;
 // What a phone's twelve-key Hangul pad shows while a vowel is being built.
 const VOWEL_DOTS = /[ㆍᆞᆢ]+$/;
 
@@ -63,13 +66,17 @@ export function exactWords(typed: string): SearchWord[] {
 function syllablesFrom(keys: string): Spelling['next'] {
   const initial = keys.charAt(0);
   if (!canBeChoseong(initial)) return undefined;
-  const found: string[] = [];
-  const last = combineCharacter(initial, 'ㅣ', 'ㅎ').charCodeAt(0);
-  for (let code = combineCharacter(initial, 'ㅏ').charCodeAt(0); code <= last; code++) {
-    const syllable = String.fromCharCode(code);
-    if (disassemble(syllable).startsWith(keys)) found.push(syllable);
-  }
-  return [found[0] as string, found.at(-1) as string];
+  const [first, last] = [combineCharacter(initial, 'ㅏ'), combineCharacter(initial, 'ㅣ', 'ㅎ')];
+  if (keys === initial) return [first, last];
+
+  const start = assemble([...keys]);
+  const following = Array.from({ length: FURTHEST_GROWTH }, (_, offset) =>
+    String.fromCharCode(start.charCodeAt(0) + offset),
+  );
+  const grown = following.filter(
+    (syllable) => syllable <= last && disassemble(syllable).startsWith(keys),
+  );
+  return [start, grown.at(-1) ?? start];
 }
 
 /** The words if the last Hangul letter is half-typed, as in 욕ㅅ, 욗 or 욕시. Null if it cannot be. */
@@ -81,6 +88,8 @@ export function halfTypedWords(typed: string): SearchWord[] | null {
   if (!/[가-힣]/.test(letter) && !canBeChoseong(letter)) return null;
 
   const spellings: SearchWord = [{ text: fold(stem), next: syllablesFrom(keys) }];
+  // A consonant can also stand alone, as in ㄱ자.
+  if (canBeChoseong(letter)) spellings.push(...asTyped(word));
   // A final consonant may turn out to start the next syllable.
   if (hasBatchim(letter)) {
     spellings.push({

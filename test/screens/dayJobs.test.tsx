@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { drawPhoto } from '../support/drawPhoto';
@@ -72,6 +72,13 @@ test.each([
   sees('Undo');
   await tap(...taps);
   expect(everythingMounted()).not.toContain('Undo');
+});
+
+test('a toast is in the view that rides on the keyboard, with the way to save', async () => {
+  await onYesterdaysJob();
+  await tap('Add (Modify)');
+  const [sticky] = screen.root.findAll(({ props }) => props.offset?.opened !== undefined).slice(-1);
+  expect(within(sticky).getAllByText(/^(Job saved|Add \(Modify\))$/)).toHaveLength(2);
 });
 
 test('a change that ends after a relock is not named on Login', async () => {

@@ -6,7 +6,7 @@ import { ownedPhone } from '../support/runningApp';
 const LOCAL_COLUMNS = {
   profile: ['only_row', 'failed_attempts', 'locked_until'],
   photos: ['draft_id'],
-  participants: ['job_date'],
+  participants: ['job_date', 'job_position'],
 };
 const LOCAL_TABLES = ['flags', 'drafts', 'photo_imports'];
 

@@ -19,7 +19,7 @@ describe('a job is found however it is typed', () => {
     const renamed = await addWorker(app, 'Mni');
     await app.crew.add(id, renamed, '1');
     await app.workers.save(renamed, { name: 'Min', contact: '' });
-    for (const name of ['옥상방수', '방순네 과수원', 'O’Neil re-roof', 'Café Ｂ１'])
+    for (const name of ['옥상방수', '방순네 과수원', 'O’Neil re-roof', 'Café Ｂ１', '앵글 ㄷ자'])
       await addJob(app, { name });
   });
 
@@ -40,6 +40,7 @@ describe('a job is found however it is typed', () => {
     ['옥상 방수', '옥상방수'],
     ['방순네 고', '방순네 과수원'],
     ["o'neil reroof", 'O’Neil re-roof'],
+    ['앵글 ㄷ', '앵글 ㄷ자'],
     ['cafe b-1', 'Café Ｂ１'],
   ])('%j finds %s', async (typed, name) => {
     expect(await found(app, typed)).toEqual([name]);

@@ -65,7 +65,8 @@ export interface LedgerRepository {
 
 /** A job matches if each word is in its name, its details or a worker's name. Give one or more. */
 export interface SearchRepository {
-  hasMatch(words: SearchWord[]): Promise<boolean>;
+  /** `narrow` if a job matches it, else `wide`, else none. `wide` matches all that `narrow` does. */
+  narrowestMatching(narrow: SearchWord[], wide: SearchWord[]): Promise<SearchWord[]>;
   /** Newest first. */
   jobs(words: SearchWord[], page: PageRequest, onlyWithPhotos: boolean): Promise<LoggedJob[]>;
   totals(words: SearchWord[]): Promise<SearchTotals>;

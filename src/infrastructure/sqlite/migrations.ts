@@ -108,13 +108,17 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX jobs_by_date ON jobs (work_date, position, folded_name, folded_details, id, income);
   CREATE INDEX jobs_by_name ON jobs (folded_name);
 
-  -- A copy of the job's date, so that a worker's latest pay is found without reading their past.
+  -- The job's place in time, so that a worker's latest pay is found without reading their past.
   DROP INDEX participants_by_worker;
   ALTER TABLE participants ADD COLUMN job_date TEXT;
-  UPDATE participants SET job_date = (SELECT work_date FROM jobs WHERE id = job_id);
-  CREATE INDEX participants_by_worker ON participants (worker_id, job_date, labor_cost);
+  ALTER TABLE participants ADD COLUMN job_position INTEGER;
+  UPDATE participants
+  SET (job_date, job_position) = (SELECT work_date, position FROM jobs WHERE id = job_id);
+  CREATE INDEX participants_by_worker
+    ON participants (worker_id, job_date, job_position, labor_cost);
   CREATE TRIGGER participant_added AFTER INSERT ON participants BEGIN
-    UPDATE participants SET job_date = (SELECT work_date FROM jobs WHERE id = new.job_id)
+    UPDATE participants
+    SET (job_date, job_position) = (SELECT work_date, position FROM jobs WHERE id = new.job_id)
     WHERE position = new.position;
   END;
   CREATE TRIGGER job_moved AFTER UPDATE OF work_date ON jobs WHEN new.work_date <> old.work_date BEGIN

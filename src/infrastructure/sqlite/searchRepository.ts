@@ -1,5 +1,5 @@
 import { NEWEST_FIRST, selectJobs, TOTALS } from './ledgerRepository';
-import { column, oneNumber } from './tables';
+import { column } from './tables';
 import type { SearchTotals } from '../../domain/figures';
 import type { SqlDriver } from '../../domain/ports/database';
 import type { SearchRepository } from '../../domain/ports/repositories';
@@ -85,15 +85,17 @@ export function searchRepository(driver: SqlDriver): SearchRepository {
   }
 
   return {
-    hasMatch: async (words) => {
-      const { sql, values } = await matching(words);
-      return (
-        (await oneNumber(
-          driver,
-          `SELECT 1 FROM jobs WHERE ${sql} ${NEWEST_FIRST} LIMIT 1`,
-          values,
-        )) === 1
-      );
+    narrowestMatching: async (narrow, wide) => {
+      const [exact, loose] = [await matching(narrow), await matching(wide)];
+      const newestIsExact = ({ sql, values }: Condition): Promise<number[]> =>
+        column(driver, `SELECT ${exact.sql} FROM jobs WHERE ${sql} ${NEWEST_FIRST} LIMIT 1`, [
+          ...exact.values,
+          ...values,
+        ]);
+      // In this order, a query that finds nothing reads the log only once.
+      const [isExact] = await newestIsExact(loose);
+      if (isExact === undefined) return [];
+      return isExact || (await newestIsExact(exact)).length > 0 ? narrow : wide;
     },
 
     jobs: async (words, { after, limit }, onlyWithPhotos) => {

@@ -8,11 +8,10 @@ const BY_NAME = 'ORDER BY name COLLATE NOCASE, position';
 
 /** A worker's pay on the nearest jobs to one side of a job, oldest first. Null if there are none. */
 const nearestPay = (side: '<' | '>', outwards: 'DESC' | 'ASC'): string => `(
-  SELECT group_concat(labor_cost ORDER BY job_date, position) FROM (
-    SELECT labor_cost, job_date, jobs.position FROM participants CROSS JOIN jobs ON jobs.id = job_id
-    WHERE worker_id = workers.id AND labor_cost > 0
-      AND job_date ${side}= ? AND (job_date, jobs.position) ${side} (?, ?)
-    ORDER BY job_date ${outwards}, jobs.position ${outwards} LIMIT ${JOBS_FOR_USUAL_PAY}))`;
+  SELECT group_concat(labor_cost ORDER BY job_date, job_position) FROM (
+    SELECT labor_cost, job_date, job_position FROM participants
+    WHERE worker_id = workers.id AND labor_cost > 0 AND (job_date, job_position) ${side} (?, ?)
+    ORDER BY job_date ${outwards}, job_position ${outwards} LIMIT ${JOBS_FOR_USUAL_PAY}))`;
 
 const RATED_WORKERS = `
   SELECT ${fieldsOf('workers')},
@@ -25,7 +24,7 @@ export function workerRepository(driver: SqlDriver): Repositories['workers'] {
     ...recordTable(driver, 'workers'),
     list: () => driver.all(`SELECT ${fieldsOf('workers')} FROM workers ${BY_NAME}`),
     ratedFor: async ({ id, workDate, position }, who) => {
-      const near = [workDate, workDate, position];
+      const near = [workDate, position];
       const onlyCrew =
         who === 'crew' ? 'WHERE id IN (SELECT worker_id FROM participants WHERE job_id = ?)' : '';
       const rows = await driver.all<Omit<RatedWorker, 'usualPay'> & { amounts: string | null }>(

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, useReducer, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import type { PayForm } from './usePayForm';
 import { WorkerDropdown } from './WorkerDropdown';
@@ -9,6 +10,7 @@ import { EditButtons } from '../../components/buttons/EditButtons';
 import { Card } from '../../components/cards/Card';
 import { FieldPair } from '../../components/fields/FieldPair';
 import { MoneyField } from '../../components/fields/MoneyField';
+import { InView } from '../../components/frames/InView';
 import { Notice } from '../../components/notices/Notice';
 import { alreadyOnJob, participantName } from '../../domain/crew';
 import { formatWon, parseWon, wonAsInput } from '../../domain/money';
@@ -27,6 +29,13 @@ export function PayCard({ form, job, workers, names }: Props): ReactElement {
   const chosen = workers.find(({ id }) => id === form.workerId);
   // On a worker's first job, the pay that they have on it stands for a day.
   const dayPay = chosen?.usualPay ?? editing?.laborCost ?? 0;
+  // On a short phone, the keyboard leaves the buttons below the edge of the list.
+  const [keyboardOpenings, countOpening] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => countOpening());
+    return () => subscription.remove();
+  }, []);
+
   return (
     <Card>
       <FieldPair>
@@ -59,12 +68,14 @@ export function PayCard({ form, job, workers, names }: Props): ReactElement {
         tone="warning"
         says={form.chosenAgain && chosen && { message: alreadyOnJob(chosen.name) }}
       />
-      <EditButtons
-        action={form}
-        canDelete={editing !== undefined}
-        onSave={form.save}
-        onDelete={form.remove}
-      />
+      <InView when={keyboardOpenings} style={layout.stack}>
+        <EditButtons
+          action={form}
+          canDelete={editing !== undefined}
+          onSave={form.save}
+          onDelete={form.remove}
+        />
+      </InView>
     </Card>
   );
 }

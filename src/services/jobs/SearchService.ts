@@ -18,9 +18,7 @@ export class SearchService {
     const exact = exactWords(typed);
     const halfTyped = halfTypedWords(typed);
     if (halfTyped === null) return exact;
-    return (await this.context.database.read(({ search }) => search.hasMatch(exact)))
-      ? exact
-      : halfTyped;
+    return this.context.database.read(({ search }) => search.narrowestMatching(exact, halfTyped));
   }
 
   async jobs(words: SearchWord[], page: PageRequest, onlyWithPhotos = false): Promise<LoggedJob[]> {
