@@ -1,5 +1,6 @@
 import type { LockState } from '../domain/lockMachine';
 import { BackupService } from './backup/BackupService';
+import { ReminderService } from './backup/ReminderService';
 import type { Context } from './context';
 import { CrewService } from './CrewService';
 import { DocumentService } from './DocumentService';
@@ -40,6 +41,7 @@ export interface Services {
   documents: DocumentService;
   statistics: StatisticsService;
   backup: BackupService;
+  reminder: ReminderService;
   sweeper: Sweeper;
   clock: Clock;
   presence: Presence;
@@ -59,6 +61,7 @@ export function createServices(context: Context, lockState: Cell<LockState>): Se
     importer,
     photos,
     backup,
+    reminder: new ReminderService(context),
     owner: new OwnerService(context, lock, backup),
     privacy: new PrivacyService(context),
     wipe: new WipeService(context, lock, backup, importer),

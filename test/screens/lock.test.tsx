@@ -153,13 +153,17 @@ test('the wipe ends on Setup, and the next owner finds nothing of the last', asy
 
 test('Create backup asks for the password while locked, and never says "saved" after a share', async () => {
   const phone = await openApp(await ownedPhone({ jobs: 3 }));
-  await tap('Backup / Restore', 'Create backup');
+  await tap('Backup / Restore');
+  sees('No backup file on record yet.');
+  await tap('Create backup');
   expect(phone.files()).toEqual(['kept/log/bandal.db']);
   await fill({ Password: password });
   await tap('Continue');
   sees('Backup file ready');
   expect(phone.shared).toHaveLength(1);
   expect(everythingMounted().join()).not.toMatch(/saved/i);
+  await tap('Done');
+  sees('Last backup file made Jan 14, 2027, 18:30.');
 });
 
 test('Back ends a sheet that mounted with the navigator, and does not pass it', async () => {

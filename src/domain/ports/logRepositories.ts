@@ -11,7 +11,13 @@ export interface ProfileRepository {
   setAttempts(attempts: Attempts): Promise<void>;
 }
 
-type FlagName = 'allowScreenshots' | 'wipeUnfinished' | 'pickingForJob';
+type FlagName =
+  | 'allowScreenshots'
+  | 'wipeUnfinished'
+  | 'pickingForJob'
+  | 'revision'
+  | 'lastBackup'
+  | 'reminderPutOffAt';
 
 /** Facts about this phone. They are in no backup. */
 export interface FlagRepository {
@@ -24,6 +30,8 @@ export interface FlagRepository {
 export interface ArchiveRepository {
   counts(): Promise<Counts>;
   hasRecords(): Promise<boolean>;
+  /** When the first job was logged. */
+  firstJobAt(): Promise<Instant | null>;
   storedBytes(): Promise<number>;
   photoFilesIn(folder: string): Promise<string[]>;
   jobsChangedSince(instant: Instant): Promise<number>;

@@ -27,6 +27,9 @@ export function archiveRepository(driver: SqlDriver): ArchiveRepository {
         `SELECT EXISTS (SELECT 1 FROM jobs) OR EXISTS (SELECT 1 FROM workers)
            OR EXISTS (SELECT 1 FROM documents)`,
       )) === 1,
+    firstJobAt: async () =>
+      (await column<string>(driver, 'SELECT created_at FROM jobs ORDER BY position LIMIT 1'))[0] ??
+      null,
     storedBytes: () =>
       oneNumber(driver, 'SELECT page_count * page_size FROM pragma_page_count, pragma_page_size'),
     // "0" follows "/" in ASCII, so the range is exactly the paths below the folder.

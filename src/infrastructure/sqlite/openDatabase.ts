@@ -1,6 +1,7 @@
 import { createRepositories } from './createRepositories';
 import { foldStoredJobs } from './foldStoredJobs';
 import { MIGRATIONS } from './migrations';
+import { COUNT_REVISIONS } from './revision';
 import { oneNumber } from './tables';
 import { inTransaction } from './transaction';
 import { Refusal } from '../../domain/errors';
@@ -55,6 +56,7 @@ async function migrate(driver: SqlDriver, hasPhotoFiles: boolean): Promise<void>
 export async function openDatabase(driver: SqlDriver, options: OpenOptions): Promise<Database> {
   await driver.exec(CONNECTION_SETTINGS);
   await migrate(driver, options.hasPhotoFiles);
+  await driver.exec(COUNT_REVISIONS);
 
   const repositories = createRepositories(driver);
   const inOrder = createQueue();
@@ -63,7 +65,7 @@ export async function openDatabase(driver: SqlDriver, options: OpenOptions): Pro
       if (isDamage(error)) options.onDamage(error);
       throw error;
     });
-  const revision = createCell(0);
+  const changes = createCell(0);
   const writeQuietly = <Result>(work: Work<Result>): Promise<Result> =>
     queue(() => inTransaction(driver, () => work(repositories)));
 
@@ -72,10 +74,10 @@ export async function openDatabase(driver: SqlDriver, options: OpenOptions): Pro
     writeQuietly,
     write: async (work) => {
       const result = await writeQuietly(work);
-      revision.set(revision.get() + 1);
+      changes.set(changes.get() + 1);
       return result;
     },
-    onChange: revision.subscribe,
+    onChange: changes.subscribe,
     close: () => queue(() => driver.close()),
   };
 }

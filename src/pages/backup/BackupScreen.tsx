@@ -1,5 +1,6 @@
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 
+import { LastBackupLine } from './LastBackupLine';
 import { ProofSheet } from './ProofSheet';
 import { StepSheet } from './StepSheet';
 import { useBackupStart } from './useBackupStart';
@@ -50,6 +51,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
         onPress={() => begin('restore')}
       />
       <Notice says={failure} icon="info" />
+      {hasOwner && <LastBackupLine />}
       <AppText variant="note" color="secondary">
         Whoever has a backup file can read it, so keep it somewhere private.
       </AppText>

@@ -7,6 +7,7 @@ import { BackupChecker, type BackupSummary, type CheckedParts } from './BackupCh
 import { parseBackupJson } from './backupJson';
 import { InvalidBackup } from './InvalidBackup';
 import { SPACE_MARGIN, type Progress } from './progress';
+import { noteBackup } from './ReminderService';
 
 const READ_BYTES = 256 * 1024;
 // Checking this many bytes of records keeps a phone busy for about a frame.
@@ -49,12 +50,17 @@ export class Restore {
   }
 
   /** The one transaction that switches the records, and with them the photo folder. */
-  commit({ profile: owner }: BackupSummary): Promise<void> {
-    return this.context.database.writeQuietly(async ({ archive, staging, profile }) => {
+  commit({ profile: owner, createdAt }: BackupSummary): Promise<void> {
+    return this.context.database.writeQuietly(async ({ archive, staging, profile, flags }) => {
       await archive.erase();
       await staging.publish();
       await staging.discard();
       await profile.put(owner);
+      await noteBackup(flags, {
+        madeAt: createdAt,
+        matchedAt: this.context.clock.now(),
+        revision: await flags.get('revision'),
+      });
     });
   }
 

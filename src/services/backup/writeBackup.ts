@@ -13,10 +13,13 @@ import { timestamp, type Context } from '../context';
 import { requireSpace } from '../requireSpace';
 import { writeExport } from '../writeExport';
 import { SPACE_MARGIN, type Progress } from './progress';
+import { noteBackup } from './ReminderService';
+import { bestEffort } from '../../domain/errors';
 
 interface Contents {
   createdAt: Instant;
   counts: Counts;
+  revision: string | null;
   /** Photos left out because their file has gone. */
   missingPhotos: number;
 }
@@ -42,7 +45,7 @@ async function jpegSize(folder: Folder, file: string): Promise<number> {
 /** Writes everything before the images, and lists the images to write. */
 async function writeRecords(
   context: Context,
-  { archive, profile }: Repositories,
+  { archive, profile, flags }: Repositories,
   writer: TextWriter,
   images: ListedImage[],
   progress: Progress,
@@ -88,7 +91,7 @@ async function writeRecords(
     await writer.write(']');
   }
   await writer.write('}');
-  return { createdAt, counts, missingPhotos: missing.size };
+  return { createdAt, counts, revision: await flags.get('revision'), missingPhotos: missing.size };
 }
 
 async function writeImages(
@@ -120,5 +123,11 @@ export async function writeBackup(context: Context, progress: Progress): Promise
     await writeImages(context, writer, images, progress);
     return contents;
   });
+  const made = {
+    madeAt: result.createdAt,
+    matchedAt: context.clock.now(),
+    revision: result.revision,
+  };
+  await bestEffort(context.database.write(({ flags }) => noteBackup(flags, made)));
   return { name, uri, ...result };
 }
