@@ -1,3 +1,5 @@
+import { countOf } from './text';
+
 /** An error whose words are meant for the user. */
 export class Refusal extends Error {
   readonly detail: string | undefined;
@@ -12,6 +14,16 @@ export class Refusal extends Error {
 export class LockedOut extends Refusal {
   constructor() {
     super('Too many tries');
+  }
+}
+
+/** Its words hold only until the next try, wherever that is made. */
+export class WrongSecret extends Refusal {
+  readonly triesLeft: number;
+
+  constructor(secret: string, triesLeft: number) {
+    super(`Wrong ${secret}. ${countOf(triesLeft, 'try', 'tries')} left`);
+    this.triesLeft = triesLeft;
   }
 }
 

@@ -1,7 +1,9 @@
 const TRIES = 5;
 const LOCKOUT_MS = 30_000;
 const RELOCK_MS = 5 * 60_000;
+const CLOCK_DRIFT_MS = 1000;
 
+/** As they are stored, so that they outlast a restart. */
 export interface Attempts {
   failed: number;
   lockedUntil: number | null;
@@ -16,6 +18,8 @@ export interface ClockReading {
 export interface LockState {
   phase: 'setup' | 'locked' | 'open';
   attempts: Attempts;
+  /** When the lockout ends by the monotonic clock, which nobody can set. */
+  lockoutEnds: number | null;
   /** Trips to the background that are not judged yet. The app is covered while there is one. */
   absences: number;
   /** Rises whenever the phone may have changed hands. What was proved before counts no more. */
@@ -27,7 +31,7 @@ export interface LockState {
 export type LockEvent =
   | { type: 'logLoaded'; attempts: Attempts | null }
   | { type: 'timePassed' }
-  | { type: 'tryStarted' }
+  | { type: 'tryFailed' }
   | { type: 'passwordMatched' }
   | { type: 'phoneMatched' }
   | { type: 'opened' }
@@ -40,17 +44,29 @@ export const NO_ATTEMPTS: Attempts = { failed: 0, lockedUntil: null };
 export const LOCKED_AT_LAUNCH: LockState = {
   phase: 'locked',
   attempts: NO_ATTEMPTS,
+  lockoutEnds: null,
   absences: 0,
   sessionId: 0,
   logGeneration: 0,
 };
 
-/** Ends a lockout that has run out, and shortens one that a clock set back has stretched. */
-function settle(attempts: Attempts, now: number): Attempts {
-  if (attempts.lockedUntil === null) return attempts;
-  if (attempts.lockedUntil <= now) return NO_ATTEMPTS;
-  const latest = now + LOCKOUT_MS;
-  return attempts.lockedUntil > latest ? { ...attempts, lockedUntil: latest } : attempts;
+/** A clock that was set back while the app was closed cannot stretch it. */
+function resumedLockout(lockedUntil: number | null, now: ClockReading): number | null {
+  return lockedUntil === null ? null : now.monotonic + Math.min(lockedUntil - now.wall, LOCKOUT_MS);
+}
+
+function withoutTries(state: LockState): LockState {
+  return { ...state, attempts: NO_ATTEMPTS, lockoutEnds: null };
+}
+
+/** Ends a lockout that has run out. Its stored end follows a clock that was set meanwhile. */
+function settle(state: LockState, now: ClockReading): LockState {
+  if (state.lockoutEnds === null) return state;
+  if (state.lockoutEnds <= now.monotonic) return withoutTries(state);
+  const lockedUntil = Math.round(now.wall + state.lockoutEnds - now.monotonic);
+  return Math.abs(lockedUntil - (state.attempts.lockedUntil ?? 0)) < CLOCK_DRIFT_MS
+    ? state
+    : { ...state, attempts: { ...state.attempts, lockedUntil } };
 }
 
 function wasBrief(departure: ClockReading | null, now: ClockReading): boolean {
@@ -71,23 +87,27 @@ export function nextLockState(state: LockState, event: LockEvent, now: ClockRead
       return {
         phase: event.attempts === null ? 'setup' : 'locked',
         attempts: event.attempts ?? NO_ATTEMPTS,
+        lockoutEnds: resumedLockout(event.attempts?.lockedUntil ?? null, now),
         absences: state.absences,
         sessionId: state.sessionId + 1,
         logGeneration: state.logGeneration + 1,
       };
     case 'timePassed':
-      return { ...state, attempts: settle(state.attempts, now.wall) };
-    case 'tryStarted': {
-      // A try counts as wrong until it proves right, so killing the app cannot take it back.
+      return settle(state, now);
+    case 'tryFailed': {
       const failed = state.attempts.failed + 1;
-      const lockedUntil = failed >= TRIES ? now.wall + LOCKOUT_MS : null;
-      return { ...state, attempts: { failed, lockedUntil } };
+      const endBy = (clock: number): number | null => (failed >= TRIES ? clock + LOCKOUT_MS : null);
+      return {
+        ...state,
+        attempts: { failed, lockedUntil: endBy(now.wall) },
+        lockoutEnds: endBy(now.monotonic),
+      };
     }
     case 'passwordMatched':
-      return { ...state, attempts: NO_ATTEMPTS };
+      return withoutTries(state);
     case 'phoneMatched':
       // Others know the number. If it cleared the count, it would buy endless password guesses.
-      return { ...state, attempts: { failed: state.attempts.failed - 1, lockedUntil: null } };
+      return state;
     case 'opened':
       return { ...state, phase: 'open' };
     case 'lockRequested':
@@ -105,6 +125,6 @@ export function triesLeft(attempts: Attempts): number {
   return TRIES - attempts.failed;
 }
 
-export function secondsToWait(attempts: Attempts, now: number): number {
-  return Math.ceil(((settle(attempts, now).lockedUntil ?? now) - now) / 1000);
+export function secondsToWait(lockoutEnds: number | null, monotonic: number): number {
+  return Math.max(0, Math.ceil(((lockoutEnds ?? monotonic) - monotonic) / 1000));
 }

@@ -10,17 +10,17 @@ const TICK_MS = 250;
 /** The seconds until the next try is allowed, counting down. Zero when it is allowed now. */
 export function useLockout(): number {
   const { lock, clock } = useServices();
-  const attempts = useLock((state) => state.attempts);
+  const lockoutEnds = useLock((state) => state.lockoutEnds);
   const [, redraw] = useReducer((ticks: number) => ticks + 1, 0);
 
   useEffect(() => {
-    if (attempts.lockedUntil === null) return;
+    if (lockoutEnds === null) return;
     // A tick that cannot be stored is repeated by the next one.
     const tick = (): void => void bestEffort(lock.tick()).then(redraw);
     tick();
     const timer = setInterval(tick, TICK_MS);
     return () => clearInterval(timer);
-  }, [lock, attempts.lockedUntil]);
+  }, [lock, lockoutEnds]);
 
-  return secondsToWait(attempts, clock.now());
+  return secondsToWait(lockoutEnds, clock.monotonic());
 }

@@ -84,6 +84,31 @@ test('five wrong tries lock the field for 30 s, through a restart', async () => 
   expect(button('Job Info')).toBeOnTheScreen();
 });
 
+test('Login drops its count of tries once they were spent or cleared elsewhere', async () => {
+  await openApp(await ownedPhone());
+  await unlock('wrong');
+  sees('Wrong password. 4 tries left');
+  await tap('Change password');
+  await fill({ 'Old password': 'wrong', 'New password': password, 'Confirm password': password });
+  await tap('Save', 'Back');
+  expect(everythingMounted().join()).not.toContain('4 tries');
+});
+
+test('the right password on the fifth try never shows "Too many tries"', async () => {
+  const phone = await ownedPhone();
+  phone.sql('UPDATE profile SET failed_attempts = 4');
+  const device = phone.device();
+  let paint;
+  device.scheduler.afterPaint = () => new Promise((resolve) => (paint = resolve));
+  await openApp(phone, device);
+  await unlock();
+  expect(phone.sql('SELECT failed_attempts FROM profile')).toEqual([{ failed_attempts: 5 }]);
+  expect(screen.queryByText(/Too many tries/)).toBeNull();
+  paint();
+  await settle();
+  sees(`Hello, ${TEST_LOGIN.name}`);
+});
+
 test('the app is covered from leaving until the return is judged, and hidden from the switcher', async () => {
   const phone = await openUnlocked(await ownedPhone({ jobs: 3 }));
   expect(phone.screenshotsAllowed).toBe(false);

@@ -60,6 +60,18 @@ test('knowing the mobile number buys no extra password tries', async () => {
   await expect(app.lock.unlock('5')).rejects.toThrow('Too many tries');
 });
 
+test('setting the clock forward shortens no lockout, even if the app is then restarted', async () => {
+  const app = await launch(await ownedPhone());
+  await Promise.allSettled([...'12345'].map((guess) => app.lock.unlock(guess)));
+  app.phone.wall += 60 * MINUTE;
+  await leaveFor(app, 29_000);
+  for (const { lock, phone } of [await launch(app.phone.snapshot()), app]) {
+    await expect(lock.unlock(password)).rejects.toThrow('Too many tries');
+    phone.pass(1000);
+    await lock.unlock(password);
+  }
+});
+
 test('a try that cannot be stored is not checked', async () => {
   const app = await launch(await ownedPhone());
   app.phone.beforeStep = (step) => step === 'run' && Promise.reject(new Error('disk is full'));

@@ -1,4 +1,4 @@
-import { LockedOut, Refusal } from '../../domain/errors';
+import { LockedOut, Refusal, WrongSecret } from '../../domain/errors';
 import { phoneDigits } from '../../domain/fieldRules';
 import {
   nextLockState,
@@ -10,7 +10,6 @@ import {
 } from '../../domain/lockMachine';
 import { isPasswordOf } from '../../domain/passwordHash';
 import type { Profile } from '../../domain/records';
-import { countOf } from '../../domain/text';
 import type { Cell } from '../../domain/utils/cell';
 import { createQueue } from '../../domain/utils/queue';
 import type { Context } from '../context';
@@ -70,7 +69,7 @@ export class LockService {
 
   /** Moves a running lockout on. */
   tick(): Promise<void> {
-    return this.inOrder(() => this.store({ type: 'timePassed' }));
+    return this.inOrder(() => this.settleLockout());
   }
 
   /** Covers the app in the background and judges each return. Gives the way to stop. */
@@ -100,34 +99,45 @@ export class LockService {
   private async check(proof: Proof, secret: string): Promise<Profile> {
     const owner = await this.context.database.read(({ profile }) => profile.get());
     if (owner === null) throw new Refusal('This log is not set up yet');
-    await this.store({ type: 'timePassed' });
-    if (this.state.get().attempts.lockedUntil !== null) throw new LockedOut();
-    await this.store({ type: 'tryStarted' });
+    await this.settleLockout();
+    if (this.state.get().lockoutEnds !== null) throw new LockedOut();
+    // On the disk a try is wrong until it proves right, so killing the app cannot take it back.
+    await this.store({ type: 'tryFailed' });
     await this.context.scheduler.afterPaint();
 
     if (proof !== 'mobile number' && isPasswordOf(owner, secret)) {
-      await this.store({ type: 'passwordMatched' });
+      await this.storeAndSend({ type: 'passwordMatched' });
     } else if (proof !== 'password' && phoneDigits(secret) === owner.phone) {
-      await this.store({ type: 'phoneMatched' });
+      await this.storeAndSend({ type: 'phoneMatched' });
     } else {
+      this.send({ type: 'tryFailed' });
       const left = triesLeft(this.state.get().attempts);
-      if (left <= 0) throw new LockedOut();
-      throw new Refusal(`Wrong ${proof}. ${countOf(left, 'try', 'tries')} left`);
+      throw left > 0 ? new WrongSecret(proof, left) : new LockedOut();
     }
     return owner;
   }
 
-  /** The attempts reach the disk before they reach the screen. */
-  private async store(event: LockEvent): Promise<void> {
-    const before = this.state.get();
-    const { attempts } = nextLockState(before, event, this.readClocks());
-    if (attempts === before.attempts) return;
-    await this.context.database.writeQuietly(({ profile }) => profile.setAttempts(attempts));
-    this.state.set({ ...this.state.get(), attempts });
+  private async settleLockout(): Promise<void> {
+    const event: LockEvent = { type: 'timePassed' };
+    if (this.after(event) !== this.state.get()) await this.storeAndSend(event);
+  }
+
+  private store(event: LockEvent): Promise<void> {
+    const { attempts } = this.after(event);
+    return this.context.database.writeQuietly(({ profile }) => profile.setAttempts(attempts));
+  }
+
+  private async storeAndSend(event: LockEvent): Promise<void> {
+    await this.store(event);
+    this.send(event);
   }
 
   private send(event: LockEvent): void {
-    this.state.set(nextLockState(this.state.get(), event, this.readClocks()));
+    this.state.set(this.after(event));
+  }
+
+  private after(event: LockEvent): LockState {
+    return nextLockState(this.state.get(), event, this.readClocks());
   }
 
   private readClocks(): ClockReading {
