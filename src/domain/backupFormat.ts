@@ -12,7 +12,12 @@ import type { Rules } from './validation';
 export const BACKUP_FORMAT = 'worklog-backup';
 export const BACKUP_VERSION = 1;
 
-export const BACKUP_LIMITS = { records: 500_000, stringBytes: 16 * 1024 * 1024, nesting: 16 };
+export const BACKUP_LIMITS = {
+  records: 500_000,
+  stringBytes: 16 * 1024 * 1024,
+  recordBytes: 2 * 1024 * 1024,
+  nesting: 16,
+};
 
 export const LIST_NAMES = ['workers', 'jobs', 'photos', 'participants', 'documents'] as const;
 
@@ -100,17 +105,26 @@ export const backupRecordRules: { [List in ListName]: Rules<Omit<ListedRecord[Li
   documents: documentRules.shape(dated),
 };
 
+function unwrapped(base64: string): string {
+  return base64.includes('\n') ? base64.replace(/\s/g, '') : base64;
+}
+
 // iOS skips characters that are not base64 when it decodes, so the alphabet is checked here.
+// `atob` does that three times as fast as a pattern. It passes over spaces, hence the lengths.
 function isJpegInBase64(text: string): boolean {
-  return (
-    text.length % 4 === 0 &&
-    text.startsWith(btoa(String.fromCharCode(...JPEG_SIGNATURE))) &&
-    /^[A-Za-z0-9+/]{2,4}={0,2}$/.test(text.slice(-4)) &&
-    !/[^A-Za-z0-9+/]/.test(text.slice(0, -4))
-  );
+  const padding = text.endsWith('==') ? 2 : Number(text.endsWith('='));
+  try {
+    const bytes = atob(text);
+    return (
+      bytes.length === (text.length / 4) * 3 - padding &&
+      bytes.startsWith(String.fromCharCode(...JPEG_SIGNATURE))
+    );
+  } catch {
+    return false;
+  }
 }
 
 export const backupImageRules = object({
   id: uuid,
-  base64: storedText().test({ message: 'This is not a JPEG', test: isJpegInBase64 }),
+  base64: storedText(unwrapped).test({ message: 'This is not a JPEG', test: isJpegInBase64 }),
 });

@@ -1,3 +1,5 @@
+import { gzipSync } from 'node:zlib';
+
 import fc from 'fast-check';
 
 import {
@@ -114,6 +116,9 @@ test.each([
   ],
   ['not a JPEG', (backup) => (backup.photos[0].base64 = btoa('text file'))],
   ['not a JPEG', (backup) => (backup.photos[0].base64 = '/9j/4A*QAAAA')],
+  ['not a JPEG', (backup) => (backup.photos[0].base64 = '/9j/4A QAAAA')],
+  ['not a JPEG', (backup) => (backup.photos[0].base64 = '/9j/4AAQAAA')],
+  ['2 MB', (_, data) => (data.jobs[0].extra = Array(1_000_000).fill('fifteen bytes'))],
   [
     'more than 10 photos',
     (backup, data) => {
@@ -134,6 +139,16 @@ test.each([
   ['[1, 2]', 'not made by Bandal'],
   [Buffer.from([0xff, 0xd8, 0xff, 0xe0]), 'not UTF-8 JSON'],
 ])('%j is not a backup', expectInvalid);
+
+test.each([
+  ['It is a zip archive. Unpack it', Buffer.from(`PK\x03\x04${GOOD}`)],
+  ['It is a gzip archive. Unpack it', gzipSync(GOOD)],
+  ['UTF-16. Pick the original', Buffer.from(`\uFEFF${GOOD}`, 'utf16le')],
+  ['UTF-16. Pick the original', Buffer.from(`\uFEFF${GOOD}`, 'utf16le').swap16()],
+  ['UTF-16. Pick the original', Buffer.from(`${GOOD}`, 'utf16le')],
+])('a backup in another wrapping is told what to do: %s', (cause, bytes) =>
+  expectInvalid(bytes, cause),
+);
 
 test('a second document after the first is refused', () =>
   expectInvalid(`${GOOD}${GOOD}`, 'damaged'));

@@ -118,6 +118,11 @@ const RESAVES = {
   unchanged: (json) => json,
   'indented, with CRLF': (json) =>
     `${JSON.stringify(JSON.parse(json), null, '\t')}\n`.replace(/\n/g, '\r\n'),
+  'with base64 wrapped into lines': (json) =>
+    mapObjects(json, (value) => ({
+      ...value,
+      base64: value.base64?.replace(/.{76}|.+$/g, '$&\r\n'),
+    })),
   'with a BOM': (json) => `\uFEFF${json}`,
   'with keys reversed': (json) =>
     mapObjects(json, (value) => Object.fromEntries(Object.entries(value).reverse())),

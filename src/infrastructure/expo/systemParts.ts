@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import type { ClockReading } from '../../domain/lockMachine';
 import type { Device } from '../../domain/ports/device';
+import { hexOf } from '../../domain/utils/hex';
 import { createScheduler } from '../createScheduler';
 
 const DEPARTURE_KEY = 'wentToBackgroundAt';
@@ -16,10 +17,7 @@ export function systemParts(): SystemParts {
     scheduler: createScheduler(requestAnimationFrame),
     random: {
       uuid: () => randomUUID().toLowerCase(),
-      hex: (bytes) =>
-        Array.from(getRandomValues(new Uint8Array(bytes)), (byte) =>
-          byte.toString(16).padStart(2, '0'),
-        ).join(''),
+      hex: (bytes) => hexOf(getRandomValues(new Uint8Array(bytes))),
     },
     presence: {
       subscribe: (listener) => {

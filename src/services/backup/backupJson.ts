@@ -1,8 +1,11 @@
-import { JSONParser, TokenType } from '@streamparser/json';
+import { TokenParser } from '@streamparser/json';
 
 import { InvalidBackup } from './InvalidBackup';
-import { BACKUP_LIMITS, LIST_NAMES, type ListName } from '../../domain/backupFormat';
+import { SizeLimits } from './SizeLimits';
+import { tokenizeBackup } from './tokenizeBackup';
+import { LIST_NAMES, type ListName } from '../../domain/backupFormat';
 import { Refusal } from '../../domain/errors';
+import { hexOf } from '../../domain/utils/hex';
 
 const SINGLE_PARTS = ['format', 'version', 'createdAt', 'counts'] as const;
 
@@ -21,28 +24,32 @@ const PATHS = [
   '$.photos.*',
 ];
 
+const UNPACK = 'Unpack it, then pick the .json file inside.';
+const OTHER_KINDS: [start: RegExp, cause: string][] = [
+  [/^504b0304/, `It is a zip archive. ${UNPACK}`],
+  [/^1f8b/, `It is a gzip archive. ${UNPACK}`],
+  [
+    /^(fffe|feff|7b00|007b)/,
+    'It was saved as UTF-16. Pick the original file, or save it as UTF-8.',
+  ],
+];
+
+function kindOfFile(start: Uint8Array): string {
+  const hex = hexOf(start);
+  const [, cause] = OTHER_KINDS.find(([signature]) => signature.test(hex)) ?? [];
+  return cause ?? 'It is another kind of file, not UTF-8 JSON.';
+}
+
 /** Turns a backup's bytes into its parts, one record at a time, within the format's limits. */
 export function parseBackupJson(onPart: (name: PartName, value: unknown) => void): BackupJson {
-  const parser = new JSONParser({ paths: PATHS, keepStack: false });
-  let depth = 0;
+  const parser = new TokenParser({ paths: PATHS, keepStack: false });
+  const limits = new SizeLimits(PATHS);
+  const tokenizer = tokenizeBackup((token) => {
+    limits.take(token);
+    parser.write(token);
+  });
   let bytesRead = 0;
-  let lastTokenAt = 0;
 
-  const checkTokenEndingAt = (offset: number): void => {
-    if (offset - lastTokenAt > BACKUP_LIMITS.stringBytes + '""'.length) {
-      throw new InvalidBackup('It holds a single value of more than 16 MB.');
-    }
-  };
-
-  parser.onToken = ({ token, offset }) => {
-    checkTokenEndingAt(offset);
-    lastTokenAt = offset;
-    if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) depth--;
-    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) depth++;
-    if (depth > BACKUP_LIMITS.nesting) {
-      throw new InvalidBackup(`It is nested more than ${BACKUP_LIMITS.nesting} levels deep.`);
-    }
-  };
   parser.onValue = ({ value, key, stack }) => {
     const name = stack[1]?.key === 'photos' ? 'images' : (stack[2]?.key ?? key);
     onPart(name as PartName, value);
@@ -51,15 +58,17 @@ export function parseBackupJson(onPart: (name: PartName, value: unknown) => void
   return {
     write: (chunk) => {
       try {
-        parser.write(chunk);
+        tokenizer.write(chunk);
       } catch (error) {
         if (error instanceof Refusal) throw error;
-        if (lastTokenAt === 0)
-          throw new InvalidBackup('It is another kind of file, not UTF-8 JSON.');
-        throw new InvalidBackup(`The file is damaged near byte ${lastTokenAt}.`);
+        throw new InvalidBackup(
+          limits.lastTokenAt === 0
+            ? kindOfFile(chunk.subarray(0, 4))
+            : `The file is damaged near byte ${limits.lastTokenAt}.`,
+        );
       }
+      limits.checkUpTo(bytesRead);
       bytesRead += chunk.length;
-      checkTokenEndingAt(bytesRead - chunk.length);
     },
     end: () => {
       if (bytesRead === 0) throw new InvalidBackup('The file is empty.');
