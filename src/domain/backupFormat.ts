@@ -5,7 +5,7 @@ import { FIRST_YEAR, isWorkDate, LAST_YEAR } from './dates';
 import { storedName, storedText, storedWon, wholeNumber } from './fieldRules';
 import { documentRules, jobRules, LIMITS, ownerRules, workerRules } from './formRules';
 import { JPEG_SIGNATURE } from './jpeg';
-import { roundsOf } from './passwordHash';
+import { roundsOf, STORED_SALT } from './passwordHash';
 import type { Job, Participant, Photo, Profile, TextDocument, Worker } from './records';
 import type { Rules } from './validation';
 
@@ -21,7 +21,11 @@ export const BACKUP_LIMITS = {
 
 export const LIST_NAMES = ['workers', 'jobs', 'photos', 'participants', 'documents'] as const;
 
+/** The parts of a backup's `data`. Each has a checksum. */
+export const DATA_PARTS = ['profile', ...LIST_NAMES] as const;
+
 export type ListName = (typeof LIST_NAMES)[number];
+export type DataPart = (typeof DATA_PARTS)[number];
 export type Counts = Record<ListName, number>;
 
 export interface ListedRecord {
@@ -50,6 +54,7 @@ const lowerCase = storedText((text) => text.toLowerCase());
 const uuid = lowerCase.matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'This is not a UUID');
 const dated = { id: uuid, createdAt: instant, updatedAt: instant } satisfies ObjectShape;
 const count = wholeNumber(0);
+const checksum = lowerCase.matches(/^[0-9a-f]{64}$/, 'This is not a checksum').optional();
 const personName = storedName(LIMITS.personName);
 
 export const backupHeadRules = object({ createdAt: instant });
@@ -62,13 +67,17 @@ export const backupCountRules: Rules<Counts> = object({
   documents: count,
 });
 
+export const backupChecksumRules: Rules<Partial<Record<DataPart, string>>> = object(
+  Object.fromEntries(DATA_PARTS.map((part) => [part, checksum])),
+);
+
 export const backupProfileRules: Rules<Profile> = ownerRules.shape({
   name: personName,
   passwordHash: lowerCase.test({
     message: 'This is not a password hash of 1,000 to 100,000 rounds',
     test: (hash) => roundsOf(hash) >= 1_000 && roundsOf(hash) <= 100_000,
   }),
-  salt: lowerCase.matches(/^[0-9a-f]{32}$/, 'This is not 16 bytes in hex'),
+  salt: lowerCase.matches(STORED_SALT, 'This is not 16 bytes in hex'),
   createdAt: instant,
 });
 
@@ -127,4 +136,5 @@ function isJpegInBase64(text: string): boolean {
 export const backupImageRules = object({
   id: uuid,
   base64: storedText(unwrapped).test({ message: 'This is not a JPEG', test: isJpegInBase64 }),
+  checksum,
 });

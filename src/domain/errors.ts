@@ -27,6 +27,11 @@ export class WrongSecret extends Refusal {
   }
 }
 
+/** Damage that SQLite passes over in silence, and a check of the app's own has found. */
+export class DamagedLog extends Error {
+  override readonly name = 'DamagedLog';
+}
+
 export interface Failure {
   message: string;
   detail?: string;

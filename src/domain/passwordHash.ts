@@ -7,6 +7,7 @@ const ROUNDS = 10_000;
 const STORED_HASH = /^pbkdf2-sha256\$([1-9]\d*)\$[0-9a-f]{64}$/;
 
 export const SALT_BYTES = 16;
+export const STORED_SALT = /^[0-9a-f]{32}$/;
 
 export function hashPassword(password: string, saltHex: string, rounds: number = ROUNDS): string {
   const bytes = WordArray.create(new TextEncoder().encode(password.normalize('NFC')));
@@ -21,6 +22,10 @@ export function hashPassword(password: string, saltHex: string, rounds: number =
 /** NaN when the text is not a stored hash. */
 export function roundsOf(passwordHash: string): number {
   return Number(STORED_HASH.exec(passwordHash)?.[1]);
+}
+
+export function isStoredPassword({ passwordHash, salt }: Profile): boolean {
+  return STORED_HASH.test(passwordHash) && STORED_SALT.test(salt);
 }
 
 export function isPasswordOf({ passwordHash, salt }: Profile, password: string): boolean {

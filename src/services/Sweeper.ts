@@ -1,4 +1,5 @@
 import type { Context } from './context';
+import { pathsBelow, shardsIn } from './storage/photoFolders';
 import { EXPORTS_FOLDER, PHOTOS_FOLDER, UNFINISHED_FOLDER } from '../domain/storageLayout';
 import { createQueue } from '../domain/utils/queue';
 
@@ -8,13 +9,17 @@ const EXPORT_LIFETIME_MS = 24 * 60 * 60_000;
 /** Removes the files that nothing refers to, which a killed app or a failed delete leaves. */
 export class Sweeper {
   private writers = 0;
+  private writersSoFar = 0;
   private readonly turn = createQueue();
 
   constructor(private readonly context: Context) {}
 
   /** For work whose files have no row yet. */
   async keepAwayDuring<Result>(work: () => Promise<Result>): Promise<Result> {
-    await this.turn(async () => this.writers++);
+    await this.turn(async () => {
+      this.writers++;
+      this.writersSoFar++;
+    });
     try {
       return await work();
     } finally {
@@ -23,19 +28,15 @@ export class Sweeper {
   }
 
   async sweep(): Promise<void> {
-    const { database, files, scheduler } = this.context;
+    const { database, files } = this.context;
     await this.whenAlone(async () => {
       await files.cache.remove(UNFINISHED_FOLDER);
       await this.removeOldExports();
     });
-    for (const set of await files.kept.list(PHOTOS_FOLDER)) {
-      const setFolder = `${PHOTOS_FOLDER}/${set}`;
-      for (const shard of await files.kept.list(setFolder)) {
-        await this.whenAlone(() => this.removeStrays(`${setFolder}/${shard}`));
-        await scheduler.yieldToScreen();
-      }
+    await this.removeStrayPhotos();
+    for (const set of await pathsBelow(files.kept, PHOTOS_FOLDER)) {
       await this.whenAlone(async () => {
-        if ((await files.kept.list(setFolder)).length === 0) await files.kept.remove(setFolder);
+        if ((await files.kept.list(set)).length === 0) await files.kept.remove(set);
       });
     }
     await this.whenAlone(() => database.writeQuietly(({ staging }) => staging.discard()));
@@ -48,12 +49,26 @@ export class Sweeper {
     });
   }
 
-  private async removeStrays(folder: string): Promise<void> {
-    const { database, files } = this.context;
-    const wanted = new Set(await database.read(({ archive }) => archive.photoFilesIn(folder)));
-    if (wanted.size === 0) return files.kept.remove(folder);
-    for (const name of await files.kept.list(folder)) {
-      if (!wanted.has(`${folder}/${name}`)) await files.kept.remove(`${folder}/${name}`);
+  private async removeStrayPhotos(): Promise<void> {
+    const { database, files, scheduler } = this.context;
+    const { writers, writersSoFar } = this;
+    if (writers > 0) return;
+    const wanted = new Set(await database.read(({ archive }) => archive.photoFiles()));
+    let verified: Promise<void> | undefined;
+
+    for (const shard of await shardsIn(files.kept, PHOTOS_FOLDER)) {
+      await this.turn(async () => {
+        // Work that began since the table was read may have added photos.
+        if (this.writersSoFar !== writersSoFar) return;
+        const photos = await pathsBelow(files.kept, shard);
+        const strays = photos.filter((file) => !wanted.has(file));
+        // A photo whose row is damaged looks like a stray.
+        if (strays.length > 0)
+          await (verified ??= database.read((all) => all.archive.verify('photos')));
+        for (const path of strays.length === photos.length ? [shard] : strays)
+          await files.kept.remove(path);
+      });
+      await scheduler.yieldToScreen();
     }
   }
 

@@ -54,12 +54,14 @@ export function createServices(context: Context, lockState: Cell<LockState>): Se
   const sweeper = new Sweeper(context);
   const importer = new PhotoImporter(context, sweeper);
   const photos = new PhotoService(context, importer);
-  const backup = new BackupService(context, lock, sweeper, importer);
+  const picker = new PhotoPickService(context, photos, importer);
+  const backup = new BackupService(context, lock, sweeper, importer, picker);
   return {
     lock,
     sweeper,
     importer,
     photos,
+    picker,
     backup,
     reminder: new ReminderService(context),
     owner: new OwnerService(context, lock, backup),
@@ -70,7 +72,6 @@ export function createServices(context: Context, lockState: Cell<LockState>): Se
     copies: new JobCopyService(context, importer),
     search: new SearchService(context),
     photoSharing: new PhotoShareService(context, lock, sweeper),
-    picker: new PhotoPickService(context, photos, importer),
     crew: new CrewService(context),
     workers: new WorkerService(context),
     documents: new DocumentService(context),

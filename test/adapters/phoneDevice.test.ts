@@ -23,6 +23,9 @@ jest.mock('expo-file-system/legacy', () => jest.requireActual('../standIns/expoF
 jest.mock('expo-sqlite', () => jest.requireActual('../standIns/expoSqlite'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('../standIns/expoImageManipulator'));
 jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digestStringAsync: async (algorithm, text) =>
+    jest.requireActual('node:crypto').createHash(algorithm).update(text).digest('hex'),
   randomUUID: jest.fn(),
   getRandomValues: (bytes) => bytes.fill(7),
 }));

@@ -176,6 +176,7 @@ export class TestPhone {
       clock: { now: () => this.wall, monotonic: () => this.monotonic },
       scheduler: { afterPaint: async () => undefined, yieldToScreen: async () => undefined },
       random: { uuid: () => this.uuid(), hex: (bytes) => randomBytes(bytes).toString('hex') },
+      sha256: async (text) => createHash('sha256').update(text).digest('hex'),
       presence: { subscribe: (listener) => this.place.subscribe(() => listener(this.place.get())) },
       departures: this.stepped({
         save: async (departure) => void (this.departure = departure),

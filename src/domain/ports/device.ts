@@ -56,6 +56,8 @@ export interface Device {
   clock: Clock;
   scheduler: Scheduler;
   random: Randomness;
+  /** Of the text's UTF-8, in hex. */
+  sha256: (text: string) => Promise<string>;
   presence: Presence;
   departures: DepartureStore;
   privacy: ScreenPrivacy;

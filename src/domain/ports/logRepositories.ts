@@ -33,7 +33,10 @@ export interface ArchiveRepository {
   /** When the first job was logged. */
   firstJobAt(): Promise<Instant | null>;
   storedBytes(): Promise<number>;
-  photoFilesIn(folder: string): Promise<string[]>;
+  /** Throws `DamagedLog` unless every page, index and reference is sound, or those of one list. */
+  verify(list?: ListName): Promise<void>;
+  /** From the table itself, since a damaged index loses rows in silence. */
+  photoFiles(): Promise<string[]>;
   jobsChangedSince(instant: Instant): Promise<number>;
   /** Hands over every record of a list in the order shown, a page at a time. */
   eachPage<List extends ListName>(

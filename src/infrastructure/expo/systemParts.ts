@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getRandomValues, randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, getRandomValues, randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 
 import type { ClockReading } from '../../domain/lockMachine';
@@ -9,7 +9,10 @@ import { createScheduler } from '../createScheduler';
 
 const DEPARTURE_KEY = 'wentToBackgroundAt';
 
-type SystemParts = Pick<Device, 'clock' | 'scheduler' | 'random' | 'presence' | 'departures'>;
+type SystemParts = Pick<
+  Device,
+  'clock' | 'scheduler' | 'random' | 'sha256' | 'presence' | 'departures'
+>;
 
 export function systemParts(): SystemParts {
   return {
@@ -19,6 +22,7 @@ export function systemParts(): SystemParts {
       uuid: () => randomUUID().toLowerCase(),
       hex: (bytes) => hexOf(getRandomValues(new Uint8Array(bytes))),
     },
+    sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     presence: {
       subscribe: (listener) => {
         const subscription = AppState.addEventListener('change', (state) => {

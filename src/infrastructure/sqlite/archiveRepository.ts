@@ -5,6 +5,7 @@ import {
   type ListedRecord,
   type ListName,
 } from '../../domain/backupFormat';
+import { DamagedLog } from '../../domain/errors';
 import type { SqlDriver } from '../../domain/ports/database';
 import type { ArchiveRepository } from '../../domain/ports/logRepositories';
 
@@ -32,12 +33,14 @@ export function archiveRepository(driver: SqlDriver): ArchiveRepository {
       null,
     storedBytes: () =>
       oneNumber(driver, 'SELECT page_count * page_size FROM pragma_page_count, pragma_page_size'),
-    // "0" follows "/" in ASCII, so the range is exactly the paths below the folder.
-    photoFilesIn: (folder) =>
-      column(driver, 'SELECT file FROM photos WHERE file > ? AND file < ?', [
-        `${folder}/`,
-        `${folder}0`,
-      ]),
+    verify: async (list) => {
+      // `quick_check` does not compare an index with its table.
+      const [verdict] = await column<string>(driver, `PRAGMA integrity_check(${list ?? 1})`);
+      if (verdict !== 'ok') throw new DamagedLog(verdict);
+      const orphans = await driver.all(`PRAGMA foreign_key_check${list ? `(${list})` : ''}`);
+      if (orphans.length > 0) throw new DamagedLog('A reference leads nowhere');
+    },
+    photoFiles: () => column(driver, 'SELECT file FROM photos NOT INDEXED'),
     jobsChangedSince: (instant) =>
       oneNumber(driver, 'SELECT count(*) FROM jobs WHERE updated_at > ?', [instant]),
     eachPage: async <List extends ListName>(
@@ -45,13 +48,17 @@ export function archiveRepository(driver: SqlDriver): ArchiveRepository {
       take: (records: ListedRecord[List][]) => Promise<void>,
     ) => {
       const sql = `
-        SELECT ${fieldsOf(list)} ${savedRows(list)}
-        AND position > coalesce((SELECT position FROM ${list} WHERE id = ?), 0)
+        SELECT ${fieldsOf(list)}, position ${savedRows(list)} AND position > ?
         ORDER BY position LIMIT ${pageSize(list)}`;
-      for (let lastId: string | undefined = ''; lastId !== undefined;) {
-        const page: ListedRecord[List][] = await driver.all(sql, [lastId]);
-        if (page.length > 0) await take(page);
-        lastId = page.at(-1)?.id;
+      for (let after = 0; ;) {
+        const page = await driver.all<ListedRecord[List] & { position?: number }>(sql, [after]);
+        if (page.length === 0) return;
+        for (const row of page) {
+          if (!row.position || row.position <= after) throw new DamagedLog('Rows are out of order');
+          after = row.position;
+          delete row.position;
+        }
+        await take(page);
       }
     },
     erase: () =>

@@ -4,7 +4,7 @@ import { MIGRATIONS } from './migrations';
 import { COUNT_REVISIONS } from './revision';
 import { oneNumber } from './tables';
 import { inTransaction } from './transaction';
-import { Refusal } from '../../domain/errors';
+import { DamagedLog, Refusal } from '../../domain/errors';
 import type { Database, SqlDriver, Work } from '../../domain/ports/database';
 import { createCell } from '../../domain/utils/cell';
 import { createQueue, type Queue } from '../../domain/utils/queue';
@@ -13,15 +13,11 @@ export class NewerDatabase extends Error {
   override readonly name = 'NewerDatabase';
 }
 
-class LostDatabase extends Error {
-  override readonly name = 'LostDatabase';
-}
-
-const DAMAGE = /image is malformed|malformed database|not a database/i;
+const DAMAGE = /image is malformed|malformed database|not a database|unsupported file format/i;
 
 export function isDamage(error: unknown): boolean {
   if (error instanceof Refusal) return false;
-  return error instanceof LostDatabase || DAMAGE.test(String(error));
+  return error instanceof DamagedLog || DAMAGE.test(String(error));
 }
 
 interface OpenOptions {
@@ -40,7 +36,7 @@ async function migrate(driver: SqlDriver, hasPhotoFiles: boolean): Promise<void>
   if (version > MIGRATIONS.length) throw new NewerDatabase();
   if (version === 0) {
     // SQLite takes a lost or emptied file for a new one. Photos beside it show that it is not.
-    if (hasPhotoFiles) throw new LostDatabase();
+    if (hasPhotoFiles) throw new DamagedLog('The database is empty');
     await driver.exec('PRAGMA auto_vacuum = FULL');
   }
   if (version === MIGRATIONS.length) return;

@@ -1,10 +1,18 @@
 import { columnsOf, fieldsOf, firstRow, upsert, valuesOf } from './tables';
+import { DamagedLog } from '../../domain/errors';
+import { isStoredPassword } from '../../domain/passwordHash';
 import type { SqlDriver } from '../../domain/ports/database';
 import type { ProfileRepository } from '../../domain/ports/logRepositories';
+import type { Profile } from '../../domain/records';
 
 export function profileRepository(driver: SqlDriver): ProfileRepository {
   return {
-    get: () => firstRow(driver, `SELECT ${fieldsOf('profile')} FROM profile`),
+    get: async () => {
+      const owner = await firstRow<Profile>(driver, `SELECT ${fieldsOf('profile')} FROM profile`);
+      // No password would match it, and the owner would never learn why.
+      if (owner && !isStoredPassword(owner)) throw new DamagedLog('The profile cannot be read');
+      return owner;
+    },
     put: (owner) =>
       driver.run(upsert('profile', 'only_row', ['only_row', ...columnsOf('profile')]), [
         1,

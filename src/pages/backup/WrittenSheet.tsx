@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import { CountsCard } from './CountsCard';
+import { LeftOutNotices } from './LeftOutNotices';
 import { Button } from '../../components/buttons/Button';
 import { Notice } from '../../components/notices/Notice';
 import { Sheet } from '../../components/sheets/Sheet';
 import { formatInstant } from '../../domain/dates';
-import { countOf } from '../../domain/text';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import type { BackupFile } from '../../services/backup/writeBackup';
@@ -46,14 +46,7 @@ export function WrittenSheet({
         </>
       }
     >
-      <Notice
-        tone="warning"
-        says={
-          file.missingPhotos > 0 && {
-            message: `Left out: ${countOf(file.missingPhotos, 'photo')} whose file is missing.`,
-          }
-        }
-      />
+      <LeftOutNotices {...file.leftOut} />
       <Notice says={saving.failure ?? sharing.failure} />
       <Notice
         tone="profit"

@@ -4,6 +4,7 @@ import {
   BACKUP_FORMAT,
   BACKUP_LIMITS,
   BACKUP_VERSION,
+  backupChecksumRules,
   backupCountRules,
   backupHeadRules,
   backupImageRules,
@@ -11,6 +12,7 @@ import {
   backupRecordRules,
   LIST_NAMES,
   type Counts,
+  type DataPart,
   type ListName,
 } from '../../domain/backupFormat';
 import { Refusal } from '../../domain/errors';
@@ -22,11 +24,13 @@ export interface BackupSummary {
   createdAt: Instant;
   counts: Counts;
   profile: Profile;
+  /** Files from Bandal 1.0 have none. */
+  checksums: Partial<Record<DataPart, string>>;
 }
 
 export interface CheckedParts {
   records: Map<ListName, { id: string }[]>;
-  images: { id: string; base64: string }[];
+  images: { id: string; base64: string; checksum?: string }[];
 }
 
 const ANOTHER_FORMAT = 'This file was not made by Bandal.';
@@ -87,7 +91,12 @@ export class BackupChecker {
         throw new InvalidBackup(`It should hold ${counts[list]} ${list} but holds ${found}.`);
       }
     }
-    return { ...head, counts, profile };
+    const checksums = checked(
+      backupChecksumRules,
+      this.singles.get('checksums') ?? {},
+      'The table of checksums',
+    );
+    return { ...head, counts, profile, checksums };
   }
 
   private checkKind(): void {

@@ -3,6 +3,7 @@ import type { PickedFile } from '../../domain/ports/files';
 import { createCell } from '../../domain/utils/cell';
 import type { Context } from '../context';
 import type { PhotoImporter } from '../photos/PhotoImporter';
+import type { PhotoPickService } from '../photos/PhotoPickService';
 import type { Sweeper } from '../Sweeper';
 import type { BackupSummary } from './BackupChecker';
 import type { BackupAction, BackupStep } from './backupSteps';
@@ -35,6 +36,7 @@ export class BackupService {
     private readonly lock: LockService,
     private readonly sweeper: Sweeper,
     private readonly importer: PhotoImporter,
+    private readonly picker: PhotoPickService,
   ) {
     lock.state.subscribe(() => {
       const step = this.current.get();
@@ -119,8 +121,11 @@ export class BackupService {
   }
 
   private async backUp(): Promise<void> {
+    // After a cold launch, picked photos would otherwise wait for the unlock.
+    await bestEffort(this.picker.recover());
+    await this.importer.idle();
     const file = await this.sweeper.keepAwayDuring(() =>
-      writeBackup(this.context, this.progress('writing')),
+      writeBackup(this.context, this.importer.imports.get(), this.progress('writing')),
     );
     this.current.set({ kind: 'written', file });
     // The sheet has its own Share button, which reports a failure.

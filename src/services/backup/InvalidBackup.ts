@@ -5,3 +5,9 @@ export class InvalidBackup extends Refusal {
     super('Not a valid backup', cause);
   }
 }
+
+export class ChangedBackup extends InvalidBackup {
+  constructor(part: string) {
+    super(`${part} changed after the backup was made. Copy or send the original file again.`);
+  }
+}

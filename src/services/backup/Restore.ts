@@ -1,3 +1,4 @@
+import { DATA_PARTS } from '../../domain/backupFormat';
 import { isStorageFull, Refusal, bestEffort } from '../../domain/errors';
 import type { ByteReader, PickedFile } from '../../domain/ports/files';
 import { photoFile, PHOTOS_FOLDER, UNFINISHED_FOLDER } from '../../domain/storageLayout';
@@ -5,7 +6,8 @@ import type { Context } from '../context';
 import { requireSpace } from '../requireSpace';
 import { BackupChecker, type BackupSummary, type CheckedParts } from './BackupChecker';
 import { parseBackupJson } from './backupJson';
-import { InvalidBackup } from './InvalidBackup';
+import { Checksums } from './Checksums';
+import { ChangedBackup, InvalidBackup } from './InvalidBackup';
 import { SPACE_MARGIN, type Progress } from './progress';
 import { noteBackup } from './ReminderService';
 
@@ -21,9 +23,12 @@ function unreadable(error: unknown): never {
 /** One restore: staged beside the log, then either committed or discarded. */
 export class Restore {
   private readonly photoSet: string;
+  private readonly checksums: Checksums;
+  private imagesRead = 0;
 
   constructor(private readonly context: Context) {
     this.photoSet = context.random.uuid();
+    this.checksums = new Checksums(context.sha256);
   }
 
   /** Checks the whole file, filling the staging tables and a fresh photo folder. */
@@ -41,6 +46,7 @@ export class Restore {
       const summary = await this.read(reader, (bytes) => progress(bytes / size)).finally(() =>
         reader.close(),
       );
+      await this.compareChecksums(summary);
       const fault = await database.read(({ staging }) => staging.findFault());
       if (fault !== null) throw new InvalidBackup(fault);
       return summary;
@@ -89,12 +95,25 @@ export class Restore {
     return checker.finish();
   }
 
+  private async compareChecksums({ profile, checksums: written }: BackupSummary): Promise<void> {
+    await this.checksums.add('profile', [profile]);
+    const found = await this.checksums.finish();
+    const changed = DATA_PARTS.find((part) => written[part] && written[part] !== found[part]);
+    if (changed)
+      throw new ChangedBackup(`The ${changed === 'profile' ? '' : 'list of '}${changed}`);
+  }
+
   /** Image ids gather in `imageIds`, since a commit for each photo would cost more than its file. */
   private async keep({ records, images }: CheckedParts, imageIds: string[]): Promise<void> {
-    for (const { id, base64 } of images) {
+    for (const { id, base64, checksum } of images) {
+      this.imagesRead++;
+      if (checksum && checksum !== (await this.context.sha256(base64))) {
+        throw new ChangedBackup(`Photo ${this.imagesRead}`);
+      }
       await this.context.files.kept.writeBase64(photoFile(this.photoSet, id), base64);
       imageIds.push(id);
     }
+    for (const [list, rows] of records) await this.checksums.add(list, rows);
     if (records.size === 0 && imageIds.length < 200) return;
     await this.context.database.writeQuietly(async ({ staging }) => {
       await staging.addImageIds(imageIds.splice(0));

@@ -7,7 +7,7 @@ import { LIST_NAMES, type ListName } from '../../domain/backupFormat';
 import { Refusal } from '../../domain/errors';
 import { hexOf } from '../../domain/utils/hex';
 
-const SINGLE_PARTS = ['format', 'version', 'createdAt', 'counts'] as const;
+const SINGLE_PARTS = ['format', 'version', 'createdAt', 'counts', 'checksums'] as const;
 
 /** `images` is the file's outer `photos` list, which holds the bytes. */
 export type PartName = (typeof SINGLE_PARTS)[number] | 'profile' | 'images' | ListName;

@@ -1,27 +1,23 @@
-import {
-  BACKUP_FORMAT,
-  BACKUP_VERSION,
-  backupFileName,
-  LIST_NAMES,
-  type Counts,
-} from '../../domain/backupFormat';
+import { Checksums } from './Checksums';
+import { findLeftOut, type LeftOut } from './leftOut';
+import { SPACE_MARGIN, type Progress } from './progress';
+import { noteBackup } from './ReminderService';
+import { writeRecords } from './writeRecords';
+import { backupFileName, type Counts } from '../../domain/backupFormat';
+import { bestEffort, isStorageFull, reportError } from '../../domain/errors';
 import { JPEG_SIGNATURE, startsAsJpeg } from '../../domain/jpeg';
 import type { Folder, TextWriter } from '../../domain/ports/files';
 import type { Repositories } from '../../domain/ports/repositories';
-import type { Instant, Photo } from '../../domain/records';
+import type { Instant, Photo, PhotoImport } from '../../domain/records';
 import { timestamp, type Context } from '../context';
 import { requireSpace } from '../requireSpace';
 import { writeExport } from '../writeExport';
-import { SPACE_MARGIN, type Progress } from './progress';
-import { noteBackup } from './ReminderService';
-import { bestEffort } from '../../domain/errors';
 
 interface Contents {
   createdAt: Instant;
   counts: Counts;
   revision: string | null;
-  /** Photos left out because their file has gone. */
-  missingPhotos: number;
+  leftOut: LeftOut;
 }
 
 export interface BackupFile extends Contents {
@@ -29,9 +25,16 @@ export interface BackupFile extends Contents {
   uri: string;
 }
 
-type ListedImage = Pick<Photo, 'id' | 'file'>;
-
 const SHARE_FOR_RECORDS = 0.1;
+
+/** The records are written by then, and list photos that the file would lack. */
+class PhotosFailed extends Error {}
+
+function leaveOut(error: unknown): null {
+  if (isStorageFull(error)) throw error;
+  reportError(error);
+  return null;
+}
 
 /** Zero for a file that is missing, or that a power cut left blank. A restore would refuse that. */
 async function jpegSize(folder: Folder, file: string): Promise<number> {
@@ -42,92 +45,90 @@ async function jpegSize(folder: Folder, file: string): Promise<number> {
   return startsAsJpeg(start) ? size : 0;
 }
 
-/** Writes everything before the images, and lists the images to write. */
-async function writeRecords(
-  context: Context,
-  { archive, profile, flags }: Repositories,
-  writer: TextWriter,
-  images: ListedImage[],
-  progress: Progress,
-): Promise<Contents> {
-  const missing = new Set<string>();
-  let imageBytes = 0;
-  await archive.eachPage('photos', async (photos) => {
-    for (const { id, file } of photos) {
-      const size = await jpegSize(context.files.kept, file);
-      if (size === 0) missing.add(id);
-      else images.push({ id, file });
-      imageBytes += size;
-      await progress(0);
-    }
-  });
-  const fileBytes = (imageBytes * 4) / 3 + (await archive.storedBytes());
-  await requireSpace(context.files, fileBytes + SPACE_MARGIN);
-
-  const createdAt = timestamp(context);
-  const counts = { ...(await archive.counts()), photos: images.length };
-  const head = { format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt, counts };
-  const owner = JSON.stringify(await profile.get());
-  await writer.write(`${JSON.stringify(head).slice(0, -1)},"data":{"profile":${owner}`);
-  for (const [index, list] of LIST_NAMES.entries()) {
-    await writer.write(`,"${list}":[`);
-    let comma = '';
-    await archive.eachPage(list, async (page) => {
-      const records =
-        list === 'photos'
-          ? page
-              .filter(({ id }) => !missing.has(id))
-              .map((photo) => ({
-                ...photo,
-                file: undefined,
-                timeSource: (photo as Photo).timeSource ?? undefined,
-              }))
-          : page;
-      if (records.length === 0) return;
-      await writer.write(comma + JSON.stringify(records).slice(1, -1));
-      comma = ',';
-      await progress((SHARE_FOR_RECORDS * index) / LIST_NAMES.length);
-    });
-    await writer.write(']');
-  }
-  await writer.write('}');
-  return { createdAt, counts, revision: await flags.get('revision'), missingPhotos: missing.size };
-}
-
-async function writeImages(
-  { files }: Context,
-  writer: TextWriter,
-  images: ListedImage[],
-  progress: Progress,
-): Promise<void> {
-  await writer.write(',"photos":[');
-  for (const [index, { id, file }] of images.entries()) {
-    await writer.write(`${index === 0 ? '' : ','}{"id":"${id}","base64":"`);
-    await writer.write(await files.kept.readBase64(file));
-    await writer.write('"}');
-    await progress(SHARE_FOR_RECORDS + ((1 - SHARE_FOR_RECORDS) * index) / images.length);
-  }
-  await writer.write(']}');
-  await progress(1);
-}
-
 /** Streams the whole log into one JSON file, holding one page of records or one photo at a time. */
-export async function writeBackup(context: Context, progress: Progress): Promise<BackupFile> {
-  const name = backupFileName(context.clock.now());
-  const images: ListedImage[] = [];
-  const { uri, result } = await writeExport(context, name, async (writer) => {
-    // Only the records hold the database, so that Unlock does not wait for the photos.
-    const contents = await context.database.read((repositories) =>
-      writeRecords(context, repositories, writer, images, progress),
+export async function writeBackup(
+  context: Context,
+  notStored: PhotoImport[],
+  progress: Progress,
+  unreadable = new Set<string>(),
+): Promise<BackupFile> {
+  const { database, files, sha256 } = context;
+  const images: Pick<Photo, 'id' | 'file'>[] = [];
+
+  async function listAndWriteRecords(all: Repositories, writer: TextWriter): Promise<Contents> {
+    await all.archive.verify();
+    const omitted: { jobId: string }[] = [...notStored];
+    let imageBytes = 0;
+    await all.archive.eachPage('photos', async (photos) => {
+      for (const { id, file, jobId } of photos) {
+        const size = unreadable.has(id) ? 0 : await jpegSize(files.kept, file).catch(leaveOut);
+        if (size) {
+          images.push({ id, file });
+          imageBytes += size;
+        } else {
+          unreadable.add(id);
+          omitted.push({ jobId });
+        }
+        await progress(0);
+      }
+    });
+    await requireSpace(
+      files,
+      (imageBytes * 4) / 3 + (await all.archive.storedBytes()) + SPACE_MARGIN,
     );
-    await writeImages(context, writer, images, progress);
-    return contents;
-  });
-  const made = {
-    madeAt: result.createdAt,
-    matchedAt: context.clock.now(),
-    revision: result.revision,
-  };
-  await bestEffort(context.database.write(({ flags }) => noteBackup(flags, made)));
-  return { name, uri, ...result };
+
+    const createdAt = timestamp(context);
+    const counts = { ...(await all.archive.counts()), photos: images.length };
+    await writeRecords(all, writer, {
+      createdAt,
+      counts,
+      photosLeftOut: unreadable,
+      checksums: new Checksums(sha256),
+      progress: (done) => progress(SHARE_FOR_RECORDS * done),
+    });
+    const revision = await all.flags.get('revision');
+    return { createdAt, counts, revision, leftOut: await findLeftOut(all, omitted) };
+  }
+
+  async function writeImages(writer: TextWriter): Promise<void> {
+    const knownUnreadable = unreadable.size;
+    await writer.write(',"photos":[');
+    for (const [index, { id, file }] of images.entries()) {
+      const base64 = await files.kept.readBase64(file).catch(leaveOut);
+      if (base64 === null) {
+        unreadable.add(id);
+      } else {
+        const checksum = await sha256(base64);
+        await writer.write(
+          `${index === 0 ? '' : ','}{"id":"${id}","checksum":"${checksum}","base64":"`,
+        );
+        await writer.write(base64);
+        await writer.write('"}');
+      }
+      await progress(SHARE_FOR_RECORDS + ((1 - SHARE_FOR_RECORDS) * index) / images.length);
+    }
+    if (unreadable.size > knownUnreadable) throw new PhotosFailed();
+    await writer.write(']}');
+    await progress(1);
+  }
+
+  try {
+    const name = backupFileName(context.clock.now());
+    const { uri, result } = await writeExport(context, name, async (writer) => {
+      // Only the records hold the database, so that Unlock does not wait for the photos.
+      const contents = await database.read((all) => listAndWriteRecords(all, writer));
+      await writeImages(writer);
+      return contents;
+    });
+    const made = {
+      madeAt: result.createdAt,
+      matchedAt: context.clock.now(),
+      revision: result.revision,
+    };
+    await bestEffort(database.write(({ flags }) => noteBackup(flags, made)));
+    return { name, uri, ...result };
+  } catch (error) {
+    if (error instanceof PhotosFailed) return writeBackup(context, notStored, progress, unreadable);
+    throw error;
+  }
 }

@@ -1,4 +1,4 @@
-import { LockedOut, Refusal, WrongSecret } from '../../domain/errors';
+import { DamagedLog, LockedOut, Refusal, WrongSecret } from '../../domain/errors';
 import { phoneDigits } from '../../domain/fieldRules';
 import {
   nextLockState,
@@ -26,7 +26,13 @@ export class LockService {
   ) {}
 
   async load(): Promise<void> {
-    const attempts = await this.context.database.read(({ profile }) => profile.attempts());
+    const attempts = await this.context.database.read(async ({ profile, archive }) => {
+      // Setup would hand those records to whoever holds the phone.
+      if ((await profile.get()) === null && (await archive.hasRecords())) {
+        throw new DamagedLog('The records have no profile');
+      }
+      return profile.attempts();
+    });
     this.send({ type: 'logLoaded', attempts });
   }
 
