@@ -26,14 +26,17 @@ export interface LockState {
   sessionId: number;
   /** Rises whenever another log takes the place of this one: at launch, a restore and a wipe. */
   logGeneration: number;
+  /** From a restore until the next unlock or relock, the mobile number can set a new password. */
+  offersNewPassword: boolean;
 }
 
 export type LockEvent =
-  | { type: 'logLoaded'; attempts: Attempts | null }
+  | { type: 'logLoaded'; attempts: Attempts | null; offersNewPassword?: boolean }
   | { type: 'timePassed' }
   | { type: 'tryFailed' }
   | { type: 'passwordMatched' }
   | { type: 'phoneMatched' }
+  | { type: 'passwordReset' }
   | { type: 'opened' }
   | { type: 'lockRequested' }
   | { type: 'left' }
@@ -48,6 +51,7 @@ export const LOCKED_AT_LAUNCH: LockState = {
   absences: 0,
   sessionId: 0,
   logGeneration: 0,
+  offersNewPassword: false,
 };
 
 /** A clock that was set back while the app was closed cannot stretch it. */
@@ -78,7 +82,7 @@ function wasBrief(departure: ClockReading | null, now: ClockReading): boolean {
 function relock(state: LockState): LockState {
   return state.phase === 'setup'
     ? state
-    : { ...state, phase: 'locked', sessionId: state.sessionId + 1 };
+    : { ...state, phase: 'locked', sessionId: state.sessionId + 1, offersNewPassword: false };
 }
 
 export function nextLockState(state: LockState, event: LockEvent, now: ClockReading): LockState {
@@ -91,6 +95,7 @@ export function nextLockState(state: LockState, event: LockEvent, now: ClockRead
         absences: state.absences,
         sessionId: state.sessionId + 1,
         logGeneration: state.logGeneration + 1,
+        offersNewPassword: event.offersNewPassword ?? false,
       };
     case 'timePassed':
       return settle(state, now);
@@ -108,8 +113,10 @@ export function nextLockState(state: LockState, event: LockEvent, now: ClockRead
     case 'phoneMatched':
       // Others know the number. If it cleared the count, it would buy endless password guesses.
       return state;
+    case 'passwordReset':
+      return { ...withoutTries(state), offersNewPassword: false };
     case 'opened':
-      return { ...state, phase: 'open' };
+      return { ...state, phase: 'open', offersNewPassword: false };
     case 'lockRequested':
       return relock(state);
     case 'left':

@@ -64,7 +64,7 @@ export function createServices(context: Context, lockState: Cell<LockState>): Se
     picker,
     backup,
     reminder: new ReminderService(context),
-    owner: new OwnerService(context, lock, backup),
+    owner: new OwnerService(context, lock),
     privacy: new PrivacyService(context),
     wipe: new WipeService(context, lock, backup, importer),
     ledger: new LedgerService(context),

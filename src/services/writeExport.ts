@@ -8,7 +8,7 @@ export async function writeExport<Result>(
   { files: { cache }, random, clock }: Context,
   name: string,
   fill: (writer: TextWriter) => Promise<Result>,
-): Promise<{ uri: string; result: Result }> {
+): Promise<{ uri: string; path: string; result: Result }> {
   const unfinished = `${UNFINISHED_FOLDER}/${random.uuid()}`;
   const finished = `${EXPORTS_FOLDER}/${clock.now()}/${name}`;
   const addressOf = async (path: string): Promise<string> => {
@@ -21,7 +21,7 @@ export async function writeExport<Result>(
     const writer = await cache.openWriter(unfinished);
     const result = await fill(writer).finally(() => writer.close());
     await cache.moveIn(await addressOf(unfinished), finished);
-    return { uri: await addressOf(finished), result };
+    return { uri: await addressOf(finished), path: finished, result };
   } finally {
     await bestEffort(cache.remove(unfinished));
   }

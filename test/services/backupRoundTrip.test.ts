@@ -146,7 +146,7 @@ test.each(Object.entries(RESAVES))(
     const app = await launch(new TestPhone());
     expect(await restore(app, resave(String(version1Backup())))).toEqual({
       kind: 'restored',
-      offersNewPassword: true,
+      forgotPassword: false,
     });
     const withChecksums = String(await backUp(app));
     expect(

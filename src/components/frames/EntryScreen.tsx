@@ -8,10 +8,16 @@ import { layout } from '../../theme/layout';
 import { Button } from '../buttons/Button';
 
 /** Setup and Login both end with the way to a backup, since a reinstalled app opens on Setup. */
-export function EntryScreen({ children }: { children: ReactNode }): ReactElement {
+export function EntryScreen({
+  sheet,
+  children,
+}: {
+  sheet?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
   const navigation = useNavigation<ScreenProps<'Entry'>['navigation']>();
   return (
-    <Screen>
+    <Screen sheet={sheet}>
       {children}
       <View style={layout.spacer} />
       <Button

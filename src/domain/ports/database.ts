@@ -10,6 +10,8 @@ export interface Database {
   /** One transaction with no signal, for what no list shows: keystrokes, tries, staging. */
   writeQuietly<Result>(work: Work<Result>): Promise<Result>;
   onChange(listener: () => void): () => void;
+  /** After every transaction, the quiet ones too. */
+  onCommit(listener: () => void): () => void;
   close(): Promise<void>;
 }
 

@@ -26,9 +26,12 @@ export interface FlagRepository {
   clear(): Promise<void>;
 }
 
+export type ChangedRecords = Pick<Counts, 'jobs' | 'workers' | 'documents'>;
+
 /** The log as a whole. */
 export interface ArchiveRepository {
   counts(): Promise<Counts>;
+  /** A draft counts: it can hold the only copy of a photo. */
   hasRecords(): Promise<boolean>;
   /** When the first job was logged. */
   firstJobAt(): Promise<Instant | null>;
@@ -37,7 +40,7 @@ export interface ArchiveRepository {
   verify(list?: ListName): Promise<void>;
   /** From the table itself, since a damaged index loses rows in silence. */
   photoFiles(): Promise<string[]>;
-  jobsChangedSince(instant: Instant): Promise<number>;
+  changedSince(instant: Instant): Promise<ChangedRecords>;
   /** Hands over every record of a list in the order shown, a page at a time. */
   eachPage<List extends ListName>(
     list: List,

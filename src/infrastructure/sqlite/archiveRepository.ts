@@ -26,7 +26,7 @@ export function archiveRepository(driver: SqlDriver): ArchiveRepository {
       (await oneNumber(
         driver,
         `SELECT EXISTS (SELECT 1 FROM jobs) OR EXISTS (SELECT 1 FROM workers)
-           OR EXISTS (SELECT 1 FROM documents)`,
+           OR EXISTS (SELECT 1 FROM documents) OR EXISTS (SELECT 1 FROM drafts)`,
       )) === 1,
     firstJobAt: async () =>
       (await column<string>(driver, 'SELECT created_at FROM jobs ORDER BY position LIMIT 1'))[0] ??
@@ -41,8 +41,15 @@ export function archiveRepository(driver: SqlDriver): ArchiveRepository {
       if (orphans.length > 0) throw new DamagedLog('A reference leads nowhere');
     },
     photoFiles: () => column(driver, 'SELECT file FROM photos NOT INDEXED'),
-    jobsChangedSince: (instant) =>
-      oneNumber(driver, 'SELECT count(*) FROM jobs WHERE updated_at > ?', [instant]),
+    changedSince: async (instant) => {
+      const count = (list: ListName): Promise<number> =>
+        oneNumber(driver, `SELECT count(*) FROM ${list} WHERE updated_at > ?`, [instant]);
+      return {
+        jobs: await count('jobs'),
+        workers: await count('workers'),
+        documents: await count('documents'),
+      };
+    },
     eachPage: async <List extends ListName>(
       list: List,
       take: (records: ListedRecord[List][]) => Promise<void>,

@@ -62,8 +62,12 @@ export async function openDatabase(driver: SqlDriver, options: OpenOptions): Pro
       throw error;
     });
   const changes = createCell(0);
-  const writeQuietly = <Result>(work: Work<Result>): Promise<Result> =>
-    queue(() => inTransaction(driver, () => work(repositories)));
+  const commits = createCell(0);
+  const writeQuietly = async <Result>(work: Work<Result>): Promise<Result> => {
+    const result = await queue(() => inTransaction(driver, () => work(repositories)));
+    commits.set(commits.get() + 1);
+    return result;
+  };
 
   return {
     read: (work) => queue(() => work(repositories)),
@@ -74,6 +78,7 @@ export async function openDatabase(driver: SqlDriver, options: OpenOptions): Pro
       return result;
     },
     onChange: changes.subscribe,
+    onCommit: commits.subscribe,
     close: () => queue(() => driver.close()),
   };
 }

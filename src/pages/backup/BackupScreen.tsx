@@ -16,8 +16,11 @@ import type { ScreenProps } from '../../routes/routeParams';
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
   const { backup } = useServices();
   const step = useSyncExternalStore(backup.subscribe, backup.step);
+  const restoreIsWaiting = useSyncExternalStore(backup.subscribe, backup.restoreIsWaiting);
   const hasOwner = useLock((state) => state.phase !== 'setup');
-  const { begin, failure, request, closeRequest } = useBackupStart();
+  const { begin, failure, request, closeRequest } = useBackupStart(
+    navigation.getState().routes.some(({ name }) => name === 'ForgotPassword'),
+  );
 
   // A swipe back would leave the work running, and its result open to the next person.
   const idle = step === null;
@@ -30,7 +33,11 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
       }
       sheet={
         step ? (
-          <StepSheet step={step} onRestored={() => navigation.popToTop()} />
+          <StepSheet
+            step={step}
+            onAgree={() => void backup.replaceData()}
+            onClose={() => void backup.dismiss()}
+          />
         ) : (
           request && <ProofSheet {...request} onClose={closeRequest} />
         )
@@ -47,7 +54,11 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
       <ListRow
         icon="import"
         title="Restore"
-        caption="Replace what is here with a backup file."
+        caption={
+          restoreIsWaiting
+            ? 'Go on with the file that you picked.'
+            : 'Replace what is here with a backup file.'
+        }
         onPress={() => begin('restore')}
       />
       <Notice says={failure} icon="info" />

@@ -15,12 +15,14 @@ const REASONS = {
 export function ProofSheet({
   action,
   proof,
+  forgotPassword,
   onClose,
 }: ProofRequest & { onClose: () => void }): ReactElement {
   const { backup } = useServices();
   const [values, setValues] = useState({ current: '' });
   const form = useForm(passwordRules, values, setValues);
-  const submit = (): void => form.submit(() => backup.start(action, values.current).then(onClose));
+  const submit = (): void =>
+    form.submit(() => backup.start(action, values.current, forgotPassword).then(onClose));
   return (
     <AttemptSheet
       title={`Enter your ${proof}`}
@@ -32,9 +34,7 @@ export function ProofSheet({
     >
       <PasswordField
         label="Password"
-        hint={
-          proof === 'password' ? undefined : 'Forgot it? Type the mobile number from setup here.'
-        }
+        hint={proof === 'password' ? undefined : 'Forgot it? Type your mobile number here.'}
         autoFocus
         returnKeyType="go"
         onSubmitEditing={submit}

@@ -1,59 +1,59 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { AttemptSheet } from './AttemptSheet';
+import { NewPasswordSheet } from './NewPasswordSheet';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/buttons/Button';
-import { NewPasswordFields } from '../../components/fields/NewPasswordFields';
-import { PhoneField } from '../../components/fields/PhoneField';
 import { Sheet } from '../../components/sheets/Sheet';
-import { passwordResetRules } from '../../domain/formRules';
-import { useToaster } from '../../feedback/toaster';
-import { useForm } from '../../hooks/useForm';
-import { useServices } from '../../hooks/useServices';
+import { useLock } from '../../redux/lockStore';
 
 interface Props {
-  offersNewPassword: boolean;
-  onDone: () => void;
+  forgotPassword: boolean;
+  onClose: () => void;
 }
 
-export function RestoredSheet({ offersNewPassword, onDone }: Props): ReactElement {
-  const { owner, backup } = useServices();
-  const toaster = useToaster();
+export function RestoredSheet({ forgotPassword, onClose }: Props): ReactElement {
+  const navigation = useNavigation();
+  const offersNewPassword = useLock((state) => state.offersNewPassword);
   const [resetting, setResetting] = useState(false);
-  const [values, setValues] = useState({ phone: '', password: '', confirmation: '' });
-  const form = useForm(passwordResetRules, values, setValues);
-  const finish = (): void => form.run(() => backup.dismiss().then(onDone));
-  const reset = (): void =>
-    form.submit(async () => {
-      await owner.resetPasswordAfterRestore(values);
-      onDone();
-      toaster.show('Password changed');
-    });
+  const finish = (): void => {
+    onClose();
+    if (navigation.isFocused()) navigation.dispatch(StackActions.popToTop());
+  };
+  if (resetting) return <NewPasswordSheet onSaved={finish} onCancel={() => setResetting(false)} />;
 
-  if (resetting && offersNewPassword) {
-    return (
-      <AttemptSheet
-        title="Set a new password"
-        caption="Give the mobile number that this backup was made with."
-        submitLabel="Save"
-        action={form}
-        onSubmit={reset}
-        onClose={() => setResetting(false)}
-      >
-        <PhoneField autoFocus {...form.field('phone')} {...form.next('password')} />
-        <NewPasswordFields form={form} onSubmit={reset} />
-      </AttemptSheet>
-    );
-  }
+  const leadsWithOffer = offersNewPassword && forgotPassword;
+  const offer = offersNewPassword && (
+    <>
+      <Button
+        label="Set a new password"
+        icon="lock"
+        tone={leadsWithOffer ? 'main' : 'onCard'}
+        onPress={() => setResetting(true)}
+      />
+      <AppText variant="caption">
+        Login offers this too, until you unlock, close Bandal, or leave it for five minutes.
+      </AppText>
+    </>
+  );
   return (
     <Sheet
       title="Restore complete"
-      caption="Unlock with the password that you had when the backup was made."
+      caption={
+        leadsWithOffer
+          ? 'The backup brought its old password with it. Set one that you know.'
+          : 'Unlock with the password that you had when the backup was made.'
+      }
       onClose={finish}
     >
-      <Button label="Done" icon="check" busy={form.busy} onPress={finish} />
-      {offersNewPassword && (
-        <Button label="Set a new password" tone="onCard" onPress={() => setResetting(true)} />
-      )}
+      {leadsWithOffer && offer}
+      <Button
+        label="Done"
+        icon="check"
+        tone={leadsWithOffer ? 'onCard' : 'main'}
+        onPress={finish}
+      />
+      {!leadsWithOffer && offer}
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { CountsCard } from './CountsCard';
+import { OfferSheet } from './OfferSheet';
 import { ProgressSheet } from './ProgressSheet';
 import { RestoredSheet } from './RestoredSheet';
 import { WrittenSheet } from './WrittenSheet';
@@ -8,69 +8,38 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/buttons/Button';
 import { Notice } from '../../components/notices/Notice';
 import { Sheet } from '../../components/sheets/Sheet';
-import { formatInstant } from '../../domain/dates';
-import { countOf } from '../../domain/text';
-import { useServices } from '../../hooks/useServices';
 import type { BackupStep } from '../../services/backup/backupSteps';
 
-function replacementWarning(jobsChangedSince: number): string {
-  const newer = `, including ${countOf(jobsChangedSince, 'job')} changed after this backup was made`;
-  return `All current data will be replaced${jobsChangedSince > 0 ? newer : ''}.`;
+interface Props {
+  step: BackupStep;
+  onAgree: () => void;
+  onClose: () => void;
 }
 
-export function StepSheet({
-  step,
-  onRestored,
-}: {
-  step: BackupStep;
-  onRestored: () => void;
-}): ReactElement {
-  const { backup } = useServices();
-  const dismiss = (): void => void backup.dismiss();
-
+export function StepSheet({ step, onAgree, onClose }: Props): ReactElement {
   switch (step.kind) {
     case 'writing':
       return (
-        <ProgressSheet title="Creating the backup" percent={step.percent} onCancel={dismiss} />
+        <ProgressSheet title="Creating the backup" percent={step.percent} onCancel={onClose} />
       );
     case 'checking':
       return (
-        <ProgressSheet title="Checking the backup" percent={step.percent} onCancel={dismiss} />
+        <ProgressSheet title="Checking the backup" percent={step.percent} onCancel={onClose} />
       );
     case 'replacing':
       return <ProgressSheet title="Replacing the data" percent={100} />;
     case 'written':
-      return <WrittenSheet file={step.file} onClose={dismiss} />;
+      return <WrittenSheet file={step.file} onClose={onClose} />;
     case 'restored':
-      return <RestoredSheet offersNewPassword={step.offersNewPassword} onDone={onRestored} />;
+      return <RestoredSheet forgotPassword={step.forgotPassword} onClose={onClose} />;
     case 'checked':
-      return (
-        <Sheet
-          title="Restore this backup?"
-          caption={`Made ${formatInstant(step.offer.createdAt)}`}
-          onClose={dismiss}
-          actions={
-            <>
-              <Button label="Cancel" tone="onCard" grow={1} onPress={dismiss} />
-              <Button
-                label="Replace data"
-                tone="destructive"
-                grow={1}
-                onPress={() => void backup.replaceData()}
-              />
-            </>
-          }
-        >
-          <Notice says={{ message: replacementWarning(step.offer.jobsChangedSince) }} />
-          <CountsCard counts={step.offer.counts} />
-        </Sheet>
-      );
+      return <OfferSheet offer={step.offer} onAgree={onAgree} onClose={onClose} />;
     case 'failed':
       return (
         <Sheet
           title={step.failure.message}
-          onClose={dismiss}
-          actions={<Button label="Done" grow={1} onPress={dismiss} />}
+          onClose={onClose}
+          actions={<Button label="Done" grow={1} onPress={onClose} />}
         >
           <Notice
             says={step.failure.detail !== undefined && { message: step.failure.detail }}

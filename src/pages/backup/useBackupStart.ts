@@ -8,6 +8,7 @@ import type { Proof } from '../../services/lock/LockService';
 export interface ProofRequest {
   action: BackupAction;
   proof: Proof;
+  forgotPassword: boolean;
 }
 
 interface BackupStart extends Pick<Action, 'failure'> {
@@ -19,15 +20,15 @@ interface BackupStart extends Pick<Action, 'failure'> {
 
 const NOT_STARTED = { message: 'That could not be started', detail: 'Please try again.' };
 
-export function useBackupStart(): BackupStart {
+export function useBackupStart(forgotPassword: boolean): BackupStart {
   const { backup } = useServices();
   const { run, failure } = useAction();
   const [request, setRequest] = useState<ProofRequest | null>(null);
   const begin = (action: BackupAction): void =>
     run(async () => {
       const proof = await backup.proofFor(action);
-      if (proof === null) await backup.start(action);
-      else setRequest({ action, proof });
+      if (proof === null) await backup.start(action, '', forgotPassword);
+      else setRequest({ action, proof, forgotPassword });
     }, NOT_STARTED);
   return { begin, failure, request, closeRequest: () => setRequest(null) };
 }

@@ -38,7 +38,7 @@ export function ForgotPasswordScreen({ navigation }: ScreenProps<'ForgotPassword
         caption="Erases every job, photo, worker and document. This cannot be undone."
       >
         <PhoneField
-          placeholder="The number from setup"
+          placeholder="Your mobile number"
           editable={wait === 0}
           {...form.field('phone')}
         />

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useUnlock } from './useUnlock';
+import { WaitingRestore } from './WaitingRestore';
 import { Button } from '../../components/buttons/Button';
 import { TextLink } from '../../components/buttons/TextLink';
 import { Card } from '../../components/cards/Card';
@@ -10,14 +11,22 @@ import { EntryScreen } from '../../components/frames/EntryScreen';
 import { Welcome } from '../../components/frames/Welcome';
 import { AttemptNotice } from '../../components/notices/AttemptNotice';
 import { useLockout } from '../../hooks/useLockout';
+import { useLock } from '../../redux/lockStore';
 import type { ScreenProps } from '../../routes/routeParams';
+import { NewPasswordSheet } from '../backup/NewPasswordSheet';
 
 export function LoginScreen({ navigation }: ScreenProps<'Entry'>): ReactElement {
   const form = useUnlock();
   const wait = useLockout();
+  const offersNewPassword = useLock((state) => state.offersNewPassword);
+  const [resetting, setResetting] = useState(false);
+  const closeSheet = (): void => setResetting(false);
   return (
-    <EntryScreen>
+    <EntryScreen
+      sheet={resetting && <NewPasswordSheet onSaved={closeSheet} onCancel={closeSheet} />}
+    >
       <Welcome title="Welcome back" caption="Enter your password to open the log." airy />
+      <WaitingRestore onOpen={() => navigation.navigate('Backup')} />
       <Card>
         <PasswordField
           // A new field when the wait ends, so that it takes the focus again.
@@ -39,6 +48,14 @@ export function LoginScreen({ navigation }: ScreenProps<'Entry'>): ReactElement 
         busy={form.busy}
         onPress={form.unlock}
       />
+      {offersNewPassword && (
+        <Button
+          label="Set a new password"
+          icon="lock"
+          tone="onPage"
+          onPress={() => setResetting(true)}
+        />
+      )}
       <View style={styles.links}>
         <TextLink label="Change password" onPress={() => navigation.navigate('ChangePassword')} />
         <TextLink label="Forgot password?" onPress={() => navigation.navigate('ForgotPassword')} />

@@ -1,35 +1,33 @@
-import { explain, bestEffort } from '../../domain/errors';
+import type { BackupAction, BackupStep, RestoreOffer } from './backupSteps';
+import { Restore } from './Restore';
+import { StepRunner, type Run } from './StepRunner';
+import { writeBackup } from './writeBackup';
+import { bestEffort } from '../../domain/errors';
+import { phoneDigits } from '../../domain/fieldRules';
 import type { PickedFile } from '../../domain/ports/files';
-import { createCell } from '../../domain/utils/cell';
 import type { Context } from '../context';
+import type { LockService, Proof } from '../lock/LockService';
 import type { PhotoImporter } from '../photos/PhotoImporter';
 import type { PhotoPickService } from '../photos/PhotoPickService';
 import type { Sweeper } from '../Sweeper';
-import type { BackupSummary } from './BackupChecker';
-import type { BackupAction, BackupStep } from './backupSteps';
-import type { Progress } from './progress';
-import { Restore } from './Restore';
-import { writeBackup } from './writeBackup';
-import type { LockService, Proof } from '../lock/LockService';
 
-class Cancelled extends Error {}
+const FILE_TYPE = 'application/json';
 
-const FAILURES = {
-  backup: { message: 'The backup could not be made', detail: 'Please try again.' },
-  restore: { message: 'The restore did not finish', detail: 'Please try again.' },
-};
+/** Who asked for the work, and from where. */
+interface Request {
+  action: BackupAction;
+  sessionId: number;
+  whileOpen: boolean;
+  forgotPassword: boolean;
+}
 
 /**
  * Runs one backup or restore at a time, and decides who may see it. The work outlives the screen,
  * so a relock loses nothing; it is hidden from then until the owner is back.
  */
 export class BackupService {
-  private readonly current = createCell<BackupStep | null>(null);
-  /** The session in which the owner started the work. */
-  private sessionId = 0;
-  private cancelled = false;
-  private running: Promise<void> = Promise.resolve();
-  private stopWaiting: (() => void) | undefined;
+  private readonly runner: StepRunner;
+  private request: Request | null = null;
 
   constructor(
     private readonly context: Context,
@@ -38,19 +36,31 @@ export class BackupService {
     private readonly importer: PhotoImporter,
     private readonly picker: PhotoPickService,
   ) {
+    this.runner = new StepRunner(context.scheduler);
+    context.database.onCommit(() => void bestEffort(this.review()));
     lock.state.subscribe(() => {
-      const step = this.current.get();
-      const offerEnded = step?.kind === 'restored' && !lock.isStillHere(this.sessionId);
+      // Unlocking leads elsewhere, so what was begun from Login would turn up days later.
+      if (lock.state.get().phase === 'open' && this.request?.whileOpen === false)
+        void this.dismiss();
       // Setting the same step again makes the screen ask whether it may still see it.
-      this.current.set(offerEnded ? { kind: 'restored', offersNewPassword: false } : step);
+      else this.runner.step.set(this.runner.step.get());
     });
   }
 
-  readonly subscribe = (listener: () => void): (() => void) => this.current.subscribe(listener);
+  readonly subscribe = (listener: () => void): (() => void) => this.runner.step.subscribe(listener);
 
   readonly step = (): BackupStep | null => {
     const { phase, sessionId } = this.lock.state.get();
-    return phase === 'open' || sessionId === this.sessionId ? this.current.get() : null;
+    return phase === 'open' || sessionId === this.request?.sessionId
+      ? this.runner.step.get()
+      : null;
+  };
+
+  /** Whether a relock came between picking a file and answering for it. */
+  readonly restoreIsWaiting = (): boolean => {
+    const kind = this.runner.step.get()?.kind;
+    const unanswered = kind === 'checking' || kind === 'checked' || kind === 'failed';
+    return unanswered && this.request?.action === 'restore' && this.step() === null;
   };
 
   get canSaveToFolder(): boolean {
@@ -66,116 +76,121 @@ export class BackupService {
   }
 
   /** Resolves once the work is under way. `step` follows it from there. */
-  async start(action: BackupAction, secret = ''): Promise<void> {
-    const { sessionId } = this.lock.state.get();
+  async start(action: BackupAction, secret = '', forgotPassword = false): Promise<void> {
+    const { sessionId, phase } = this.lock.state.get();
     const proof = await this.proofFor(action);
-    if (proof !== null) await this.lock.prove(proof, secret);
-
-    const kind = this.current.get()?.kind;
-    if (action === 'restore' && (kind === 'checking' || kind === 'checked')) {
-      this.sessionId = sessionId;
-      return this.current.set(this.current.get());
+    const owner = proof && (await this.lock.prove(proof, secret));
+    const request = {
+      action,
+      sessionId,
+      whileOpen: phase === 'open',
+      forgotPassword: forgotPassword || phoneDigits(secret) === owner?.phone,
+    };
+    if (action === 'restore' && this.restoreIsWaiting()) {
+      this.request = { ...request, forgotPassword: request.forgotPassword || this.forgotPassword };
+      return this.runner.step.set(this.runner.step.get());
     }
-    await this.dismiss();
-    const picked = action === 'restore' ? await this.context.exchange.pick() : undefined;
-    if (picked === null || this.current.get() !== null) return;
 
-    this.sessionId = sessionId;
-    this.cancelled = false;
-    this.current.set({ kind: picked ? 'checking' : 'writing', percent: 0 });
-    this.running = bestEffort(this.sweeper.sweep())
-      .then(() => (picked ? this.restore(picked) : this.backUp()))
-      .catch((error: unknown) => {
-        if (error instanceof Cancelled) return;
-        this.current.set({ kind: 'failed', failure: explain(error, FAILURES[action]) });
-      });
+    void this.dismiss();
+    const picked = action === 'restore' ? await this.context.exchange.pick() : undefined;
+    if (picked === null || this.runner.step.get() !== null) return;
+    this.request = request;
+    this.runner.start(picked ? 'checking' : 'writing', async (run) => {
+      await bestEffort(this.sweeper.sweep());
+      await (picked ? this.restore(picked, run) : this.backUp(run, sessionId));
+    });
   }
 
   async share(): Promise<void> {
-    const step = this.step();
-    if (step?.kind === 'written')
-      await this.context.exchange.share(step.file.uri, 'application/json');
+    const uri = await this.writtenFile();
+    if (uri !== null) await this.context.exchange.share(uri, FILE_TYPE);
   }
 
   /** True once the copy is there at its full size. */
   async saveToFolder(): Promise<boolean> {
-    const step = this.step();
+    const uri = await this.writtenFile();
     const { saveToFolder } = this.context.exchange;
-    return step?.kind === 'written' && saveToFolder !== undefined && saveToFolder(step.file.uri);
+    return uri !== null && saveToFolder !== undefined && saveToFolder(uri);
   }
 
   async replaceData(): Promise<void> {
-    if (this.step()?.kind !== 'checked') return;
-    this.current.set({ kind: 'replacing' });
-    this.stopWaiting?.();
-    await this.running;
+    if (this.step() !== null) await this.runner.agree();
   }
 
-  /** Cancels the work, or closes its result. A switch that has begun runs to its end. */
-  async dismiss(): Promise<void> {
-    if (this.current.get()?.kind === 'replacing') return this.running;
-    this.cancelled = true;
-    this.stopWaiting?.();
-    await this.running;
-    this.current.set(null);
+  /** Cancels the work, or closes its result. */
+  dismiss(): Promise<void> {
+    return this.runner.dismiss();
   }
 
-  private async backUp(): Promise<void> {
+  /** Locks the log that a restore has put in place, and says that it is complete. */
+  announceRestore(ownerIsHere: boolean): void {
+    const { forgotPassword } = this;
+    this.lock.logRestored(ownerIsHere);
+    const { sessionId } = this.lock.state.get();
+    this.request = { action: 'restore', sessionId, whileOpen: false, forgotPassword };
+    this.runner.step.set({ kind: 'restored', forgotPassword });
+  }
+
+  private get forgotPassword(): boolean {
+    return this.request?.forgotPassword ?? false;
+  }
+
+  private async backUp(run: Run, sessionId: number): Promise<void> {
     // After a cold launch, picked photos would otherwise wait for the unlock.
     await bestEffort(this.picker.recover());
     await this.importer.idle();
     const file = await this.sweeper.keepAwayDuring(() =>
-      writeBackup(this.context, this.importer.imports.get(), this.progress('writing')),
+      writeBackup(this.context, this.importer.imports.get(), run.progress),
     );
-    this.current.set({ kind: 'written', file });
+    run.show({ kind: 'written', file, revision: await this.revision() });
     // The sheet has its own Share button, which reports a failure.
-    if (this.lock.isStillHere(this.sessionId) && !this.cancelled) void bestEffort(this.share());
+    if (this.lock.isStillHere(sessionId)) {
+      void bestEffort(this.context.exchange.share(file.uri, FILE_TYPE));
+    }
   }
 
-  private async restore(picked: PickedFile): Promise<void> {
-    const restore = new Restore(this.context);
-    await this.sweeper.keepAwayDuring(async () => {
-      try {
-        const summary = await restore.stage(picked, this.progress('checking'));
-        await this.waitForConsent(summary);
-        await restore.commit(summary);
-      } catch (error) {
-        await restore.discard();
-        throw error;
-      }
-    });
-
-    const offersNewPassword = this.lock.isStillHere(this.sessionId);
-    this.lock.logReplaced('backup');
-    this.sessionId = this.lock.state.get().sessionId;
-    this.current.set({ kind: 'restored', offersNewPassword });
+  private async restore(picked: PickedFile, run: Run): Promise<void> {
+    // Replacing rows would keep the damage. The damage screen restores into a new file.
+    await this.context.database.read(({ archive }) => archive.verify());
+    await this.sweeper.keepAwayDuring(() =>
+      new Restore(this.context).run(picked, run.progress, async (summary) =>
+        run.ask(await this.offerOf(summary)),
+      ),
+    );
+    this.announceRestore(this.step() !== null);
     await this.importer.abandon();
     await bestEffort(this.sweeper.sweep());
   }
 
-  private async waitForConsent({ createdAt, counts }: BackupSummary): Promise<void> {
-    const offer = await this.context.database.read(async ({ archive }) => ({
-      createdAt,
-      counts,
-      jobsChangedSince: await archive.jobsChangedSince(createdAt),
-    }));
-    if (!this.cancelled) {
-      await new Promise<void>((resolve) => {
-        this.stopWaiting = resolve;
-        this.current.set({ kind: 'checked', offer });
-      });
-    }
-    if (this.cancelled) throw new Cancelled();
+  private offerOf({ createdAt, counts }: Omit<RestoreOffer, 'atStake'>): Promise<BackupStep> {
+    return this.context.database.read(async ({ archive, drafts }) => {
+      const atStake = {
+        ...(await archive.changedSince(createdAt)),
+        drafts: (await drafts.latestUnsaved()) !== null,
+      };
+      return { kind: 'checked', offer: { createdAt, counts, atStake } };
+    });
   }
 
-  private progress(kind: 'writing' | 'checking'): Progress {
-    let shown = 0;
-    return async (done) => {
-      const percent = Math.floor(done * 100);
-      if (percent !== shown) this.current.set({ kind, percent });
-      shown = percent;
-      await this.context.scheduler.yieldToScreen();
-      if (this.cancelled) throw new Cancelled();
-    };
+  /** An offer follows the log. A result ends when the log changes or its file goes. */
+  private async review(): Promise<void> {
+    const step = this.runner.step.get();
+    let next = step;
+    if (step?.kind === 'checked') next = await this.offerOf(step.offer);
+    if (step?.kind === 'written') {
+      const isGone = (await this.context.files.cache.locate(step.file.path)) === null;
+      if (isGone || (await this.revision()) !== step.revision) next = null;
+    }
+    if (next !== step && this.runner.step.get() === step) this.runner.step.set(next);
+  }
+
+  private async writtenFile(): Promise<string | null> {
+    await this.review();
+    const step = this.step();
+    return step?.kind === 'written' ? step.file.uri : null;
+  }
+
+  private revision(): Promise<string | null> {
+    return this.context.database.read(({ flags }) => flags.get('revision'));
   }
 }

@@ -31,8 +31,24 @@ export class Restore {
     this.checksums = new Checksums(context.sha256);
   }
 
+  /** `consent` resolves once the user has agreed, and throws if they do not. */
+  async run(
+    picked: PickedFile,
+    progress: Progress,
+    consent: (summary: BackupSummary) => Promise<void>,
+  ): Promise<void> {
+    try {
+      const summary = await this.stage(picked, progress);
+      await consent(summary);
+      await this.commit(summary);
+    } catch (error) {
+      await this.discard();
+      throw error;
+    }
+  }
+
   /** Checks the whole file, filling the staging tables and a fresh photo folder. */
-  async stage(picked: PickedFile, progress: Progress): Promise<BackupSummary> {
+  private async stage(picked: PickedFile, progress: Progress): Promise<BackupSummary> {
     const { files, database } = this.context;
     const copy = `${UNFINISHED_FOLDER}/${this.photoSet}`;
     try {
@@ -56,7 +72,7 @@ export class Restore {
   }
 
   /** The one transaction that switches the records, and with them the photo folder. */
-  commit({ profile: owner, createdAt }: BackupSummary): Promise<void> {
+  private commit({ profile: owner, createdAt }: BackupSummary): Promise<void> {
     return this.context.database.writeQuietly(async ({ archive, staging, profile, flags }) => {
       await archive.erase();
       await staging.publish();
@@ -70,7 +86,7 @@ export class Restore {
     });
   }
 
-  async discard(): Promise<void> {
+  private async discard(): Promise<void> {
     await bestEffort(this.context.files.kept.remove(`${PHOTOS_FOLDER}/${this.photoSet}`));
     await bestEffort(this.context.database.writeQuietly(({ staging }) => staging.discard()));
   }

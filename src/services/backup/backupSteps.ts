@@ -1,21 +1,25 @@
 import type { BackupFile } from './writeBackup';
 import type { Counts } from '../../domain/backupFormat';
 import type { Failure } from '../../domain/errors';
+import type { ChangedRecords } from '../../domain/ports/logRepositories';
 import type { Instant } from '../../domain/records';
 
 export type BackupAction = 'backup' | 'restore';
 
-interface RestoreOffer {
+export interface RestoreOffer {
   createdAt: Instant;
   counts: Counts;
-  jobsChangedSince: number;
+  /** What the phone holds that the file cannot. */
+  atStake: ChangedRecords & { drafts: boolean };
 }
+
+export type Working = 'writing' | 'checking';
 
 /** Where a backup or a restore stands. The screen shows one sheet for each. */
 export type BackupStep =
-  | { kind: 'writing' | 'checking'; percent: number }
-  | { kind: 'written'; file: BackupFile }
+  | { kind: Working; percent: number }
+  | { kind: 'written'; file: BackupFile; revision: string | null }
   | { kind: 'checked'; offer: RestoreOffer }
   | { kind: 'replacing' }
-  | { kind: 'restored'; offersNewPassword: boolean }
+  | { kind: 'restored'; forgotPassword: boolean }
   | { kind: 'failed'; failure: Failure };

@@ -23,6 +23,8 @@ interface Contents {
 export interface BackupFile extends Contents {
   name: string;
   uri: string;
+  /** In the cache. */
+  path: string;
 }
 
 const SHARE_FOR_RECORDS = 0.1;
@@ -114,7 +116,7 @@ export async function writeBackup(
 
   try {
     const name = backupFileName(context.clock.now());
-    const { uri, result } = await writeExport(context, name, async (writer) => {
+    const { result, ...place } = await writeExport(context, name, async (writer) => {
       // Only the records hold the database, so that Unlock does not wait for the photos.
       const contents = await database.read((all) => listAndWriteRecords(all, writer));
       await writeImages(writer);
@@ -126,7 +128,7 @@ export async function writeBackup(
       revision: result.revision,
     };
     await bestEffort(database.write(({ flags }) => noteBackup(flags, made)));
-    return { name, uri, ...result };
+    return { name, ...place, ...result };
   } catch (error) {
     if (error instanceof PhotosFailed) return writeBackup(context, notStored, progress, unreadable);
     throw error;

@@ -36,10 +36,12 @@ export class LockService {
     this.send({ type: 'logLoaded', attempts });
   }
 
-  /** Tells the lock that a restore or a wipe has been committed. */
-  logReplaced(by: 'backup' | 'nothing'): void {
-    const attempts = by === 'backup' ? NO_ATTEMPTS : null;
-    this.send({ type: 'logLoaded', attempts });
+  logRestored(offersNewPassword: boolean): void {
+    this.send({ type: 'logLoaded', attempts: NO_ATTEMPTS, offersNewPassword });
+  }
+
+  logErased(): void {
+    this.send({ type: 'logLoaded', attempts: null });
   }
 
   /** Stores the first owner of an empty log and lets them in. */
@@ -49,6 +51,17 @@ export class LockService {
       await profile.put(owner);
     });
     this.send({ type: 'opened' });
+  }
+
+  /** Stores the owner with a password that was set without the old one. */
+  resetPassword(owner: Profile): Promise<void> {
+    return this.inOrder(async () => {
+      await this.context.database.write(async ({ profile }) => {
+        await profile.put(owner);
+        await profile.setAttempts(NO_ATTEMPTS);
+      });
+      this.send({ type: 'passwordReset' });
+    });
   }
 
   unlock(password: string): Promise<void> {

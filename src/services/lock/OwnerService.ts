@@ -9,7 +9,6 @@ import {
 import { hashPassword, SALT_BYTES } from '../../domain/passwordHash';
 import type { Profile } from '../../domain/records';
 import { accept } from '../../domain/validation';
-import type { BackupService } from '../backup/BackupService';
 import { timestamp, type Context } from '../context';
 import type { LockService } from './LockService';
 
@@ -20,7 +19,6 @@ export class OwnerService {
   constructor(
     private readonly context: Context,
     private readonly lock: LockService,
-    private readonly backup: BackupService,
   ) {}
 
   async details(): Promise<OwnerDetails | null> {
@@ -48,13 +46,11 @@ export class OwnerService {
   /** Without this, a restore would bring back the password that was forgotten. */
   async resetPasswordAfterRestore(input: InputOf<typeof passwordResetRules>): Promise<void> {
     const { phone, password } = accept(passwordResetRules, input);
-    const step = this.backup.step();
-    if (step?.kind !== 'restored' || !step.offersNewPassword) {
+    if (!this.lock.state.get().offersNewPassword) {
       throw new Refusal('A new password can be set only straight after a restore');
     }
     const owner = await this.lock.prove('mobile number', phone);
-    await this.save({ ...owner, ...(await this.saltAndHash(password)) });
-    await this.backup.dismiss();
+    await this.lock.resetPassword({ ...owner, ...(await this.saltAndHash(password)) });
   }
 
   private async saltAndHash(password: string): Promise<Pick<Profile, 'salt' | 'passwordHash'>> {

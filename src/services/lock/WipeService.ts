@@ -32,7 +32,7 @@ export class WipeService {
     });
     await this.importer.abandon();
     await bestEffort(this.finish());
-    this.lock.logReplaced('nothing');
+    this.lock.logErased();
   }
 
   /** Removes the files of a wipe whose rows are gone. Every launch calls it. */

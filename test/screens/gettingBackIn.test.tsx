@@ -1,0 +1,66 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { TEST_LOGIN } from '../../dev/testLogin';
+import { button, fill, leaveApp, openApp, sees, settle, tap, unlock } from '../support/onScreen';
+import { MINUTE, ownedPhone } from '../support/runningApp';
+import { version1Backup } from '../support/version1';
+
+const { password, phone: number } = TEST_LOGIN;
+const firstOnSheet = () => within(screen.getByTestId('sheet')).getAllByRole('button')[0];
+
+async function phoneWithBackup(jobs) {
+  const phone = await ownedPhone({ jobs });
+  phone.willPickFile(version1Backup());
+  return phone;
+}
+
+test.each([
+  ['by Forgot password', 'Set a new password', ['Forgot password?', 'Restore a backup'], null],
+  ['with the number', 'Set a new password', ['Backup / Restore'], number],
+  ['with the password', 'Done', ['Backup / Restore'], password],
+])('a restore %s leads with %s', async (_way, first, taps, secret) => {
+  await openApp(await phoneWithBackup(secret ? 1 : 0));
+  await tap(...taps, 'Restore');
+  if (secret) {
+    await fill({ Password: secret });
+    await tap('Continue');
+  }
+  await tap('Replace data');
+  expect(firstOnSheet()).toHaveAccessibleName(first);
+  sees(/until you unlock, close Bandal, or leave it for five minutes/);
+});
+
+test('after six minutes in the file picker, Login leads on to the restore and a new password', async () => {
+  const phone = await phoneWithBackup(2);
+  for (const table of ['jobs', 'documents']) phone.sql(`UPDATE ${table} SET updated_at = '2030'`);
+  phone.sql("UPDATE workers SET updated_at = '2030' WHERE name = 'Min'");
+  const device = phone.device();
+  const { pick } = device.exchange;
+  let choose;
+  device.exchange.pick = () => new Promise((resolve) => (choose = () => resolve(pick())));
+  await openApp(phone, device);
+  const startRestore = async (way) => {
+    await tap(way, 'Restore');
+    sees('Forgot it? Type your mobile number here.');
+    await fill({ Password: number });
+    await tap('Continue');
+  };
+
+  await startRestore('Backup / Restore');
+  await leaveApp(phone, () => phone.pass(6 * MINUTE));
+  choose();
+  await settle();
+  sees('The restore is not finished');
+  await startRestore('Go on with it');
+  sees(/including 2 jobs, 1 worker and 2 documents changed after/);
+  await tap('Replace data', 'Done');
+
+  await leaveApp(phone, () => phone.pass(3000));
+  await unlock('forgotten');
+  await tap('Set a new password');
+  await fill({ 'Mobile number': number, 'New password': '2468', 'Confirm password': '2468' });
+  await tap('Save');
+  expect(screen.queryByText(/tries left|Set a new password/)).toBeNull();
+  await unlock('2468');
+  expect(button('Job Info')).toBeOnTheScreen();
+});
