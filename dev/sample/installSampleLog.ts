@@ -16,10 +16,7 @@ interface SampleLog extends SampleShape {
 
 /** Fills a device that has no owner yet with the test login and sample records. */
 export async function installSampleLog(device: Device, sample: SampleLog): Promise<void> {
-  const database = await openDatabase(await device.databaseFile.open(), {
-    hasPhotoFiles: false,
-    onDamage: () => undefined,
-  });
+  const database = await openDatabase(await device.databaseFile.open(), { hasPhotoFiles: false });
   await database.write(async ({ profile, staging }) => {
     if (await profile.get()) return;
     const now = device.clock.now();

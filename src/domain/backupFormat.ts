@@ -36,8 +36,10 @@ export interface ListedRecord {
   documents: TextDocument;
 }
 
+export const BACKUP_NAME_START = 'bandal-backup_';
+
 export function backupFileName(now: number): string {
-  return `bandal-backup_${moment(now).format('YYYYMMDD-HHmmss')}.json`;
+  return `${BACKUP_NAME_START}${moment(now).format('YYYYMMDD-HHmmss')}.json`;
 }
 
 const ISO_INSTANT = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?)(Z|[+-]\d\d:?\d\d)$/;

@@ -6,6 +6,9 @@ export const DAMAGED_FOLDER = 'damaged';
 /** Photos as the camera or the album gave them, until each is resized and stored. */
 export const PICKED_FOLDER = `${LOG_FOLDER}/picked`;
 
+/** Takes up a little room, to give back when the phone is full. */
+export const RESERVE_FILE = 'reserve';
+
 /** In the cache: finished reports and backups, in a folder named after the time each was made. */
 export const EXPORTS_FOLDER = 'exports';
 /** In the cache: files still being written or read. */

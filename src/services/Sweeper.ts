@@ -1,10 +1,8 @@
 import type { Context } from './context';
-import { pathsBelow, shardsIn } from './storage/photoFolders';
-import { EXPORTS_FOLDER, PHOTOS_FOLDER, UNFINISHED_FOLDER } from '../domain/storageLayout';
+import { removeOldExports } from './storage/exports';
+import { pathsBelow, photoShards } from './storage/photoFolders';
+import { PHOTOS_FOLDER, UNFINISHED_FOLDER } from '../domain/storageLayout';
 import { createQueue } from '../domain/utils/queue';
-
-// Android shares a link to the file, and the receiving app may read it much later.
-const EXPORT_LIFETIME_MS = 24 * 60 * 60_000;
 
 /** Removes the files that nothing refers to, which a killed app or a failed delete leaves. */
 export class Sweeper {
@@ -27,12 +25,18 @@ export class Sweeper {
     }
   }
 
+  /** The part of a sweep that needs no database, and so can run at any time. */
+  sweepCache(): Promise<void> {
+    const { files, clock } = this.context;
+    return this.whenAlone(async () => {
+      await files.cache.remove(UNFINISHED_FOLDER);
+      await removeOldExports(files, clock.now());
+    });
+  }
+
   async sweep(): Promise<void> {
     const { database, files } = this.context;
-    await this.whenAlone(async () => {
-      await files.cache.remove(UNFINISHED_FOLDER);
-      await this.removeOldExports();
-    });
+    await this.sweepCache();
     await this.removeStrayPhotos();
     for (const set of await pathsBelow(files.kept, PHOTOS_FOLDER)) {
       await this.whenAlone(async () => {
@@ -56,7 +60,7 @@ export class Sweeper {
     const wanted = new Set(await database.read(({ archive }) => archive.photoFiles()));
     let verified: Promise<void> | undefined;
 
-    for (const shard of await shardsIn(files.kept, PHOTOS_FOLDER)) {
+    for (const shard of await photoShards(files.kept)) {
       await this.turn(async () => {
         // Work that began since the table was read may have added photos.
         if (this.writersSoFar !== writersSoFar) return;
@@ -69,14 +73,6 @@ export class Sweeper {
           await files.kept.remove(path);
       });
       await scheduler.yieldToScreen();
-    }
-  }
-
-  private async removeOldExports(): Promise<void> {
-    const { files, clock } = this.context;
-    for (const madeAt of await files.cache.list(EXPORTS_FOLDER)) {
-      const age = Math.abs(clock.now() - Number(madeAt));
-      if (age >= EXPORT_LIFETIME_MS) await files.cache.remove(`${EXPORTS_FOLDER}/${madeAt}`);
     }
   }
 }

@@ -41,6 +41,7 @@ beforeEach(() => {
   jest.useRealTimers();
   jest.clearAllMocks();
   randomUUID.mockImplementation(nodeUuid);
+  shareAsync.mockResolvedValue(undefined);
   system.disk = new TestPhone();
   device = createPhoneDevice();
 });

@@ -3,8 +3,8 @@ import fs from 'node:fs';
 import { screen } from '@testing-library/react-native';
 
 import { setErrorReporter } from '../../src/domain/errors';
-import { openApp, openUnlocked, sees, tap, unlock } from '../support/onScreen';
-import { ownedPhone } from '../support/runningApp';
+import { leaveApp, openApp, openUnlocked, sees, settle, tap, unlock } from '../support/onScreen';
+import { MINUTE, ownedPhone } from '../support/runningApp';
 import { version1Backup } from '../support/version1';
 
 let reported;
@@ -71,4 +71,15 @@ test('a crash while drawing gives an error screen with a way back', async () => 
   phone.wall = wall;
   await tap('Try again');
   sees('Select a date, then Job Info to log work');
+});
+
+test.each([
+  ['in front', () => settle(60 * MINUTE)],
+  ['in the background', (phone) => leaveApp(phone, () => undefined)],
+])('an export goes after a day %s, with no restart and no unlock', async (_place, wait) => {
+  const phone = await openApp(await ownedPhone());
+  phone.put(`cache/exports/${phone.wall}/report.txt`, 'Total');
+  phone.pass(1440 * MINUTE);
+  await wait(phone);
+  expect(phone.files()).toEqual(['kept/log/bandal.db']);
 });

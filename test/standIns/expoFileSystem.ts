@@ -7,7 +7,26 @@ import { Platform } from 'react-native';
 import { TestPhone } from '../support/TestPhone';
 
 /** What the tests decide. `content://` addresses lead into the disk's `provider` folder. */
-export const system = { disk: new TestPhone(), providerReportsSize: true, pickedFolder: null };
+export const system = {
+  disk: new TestPhone(),
+  providerReportsSize: true,
+  pickedFolder: null,
+  capacity: null,
+  sqliteWhenFull: 'database or disk is full',
+};
+
+const bytesIn = (folder) =>
+  fs
+    .readdirSync(folder, { recursive: true })
+    .map((name) => fs.statSync(path.join(folder, name)))
+    .reduce((sum, stat) => sum + (stat.isFile() ? stat.size : 0), 0);
+
+/** Other apps take all the space that is free now. */
+export const fillDisk = () => (system.capacity = bytesIn(system.disk.root));
+
+export function needRoom(bytes, message = 'No space left on device') {
+  if (bytes > Paths.availableDiskSpace) throw new Error(message);
+}
 
 export const pathOf = (uri) =>
   decodeURIComponent(uri)
@@ -63,6 +82,9 @@ export class Directory extends Entry {
   get exists() {
     return statOf(this.uri)?.isDirectory() ?? false;
   }
+  get size() {
+    return bytesIn(pathOf(this.uri));
+  }
   create({ intermediates = false, idempotent = false } = {}) {
     if (!this.exists) fs.mkdirSync(pathOf(this.uri), { recursive: intermediates });
     else if (!idempotent) throw new Error('Directory already exists');
@@ -110,7 +132,10 @@ export class File extends Entry {
         const bytes = new Uint8Array(length);
         return bytes.subarray(0, fs.readSync(handle, bytes));
       },
-      writeBytes: (bytes) => fs.writeFileSync(handle, bytes),
+      writeBytes: (bytes) => {
+        needRoom(bytes.length);
+        fs.writeFileSync(handle, bytes);
+      },
       close: () => fs.closeSync(handle),
     };
   }
@@ -131,7 +156,9 @@ export const Paths = {
   get cache() {
     return systemFolder('cache');
   },
-  availableDiskSpace: 1e10,
+  get availableDiskSpace() {
+    return system.capacity === null ? 1e10 : system.capacity - bytesIn(system.disk.root);
+  },
   join,
   info: (uri) => ({
     exists: statOf(uri) !== undefined,

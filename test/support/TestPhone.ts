@@ -11,7 +11,12 @@ import { nodeFolder } from './nodeFolder';
 import { JPEG_QUALITY, shrinkTarget } from '../../src/domain/photoRules';
 import type { Device } from '../../src/domain/ports/device';
 import type { CameraAccess, PickedPhoto } from '../../src/domain/ports/photos';
-import { DAMAGED_FOLDER, DATABASE_NAME, LOG_FOLDER } from '../../src/domain/storageLayout';
+import {
+  DAMAGED_FOLDER,
+  DATABASE_NAME,
+  LOG_FOLDER,
+  RESERVE_FILE,
+} from '../../src/domain/storageLayout';
 import { createCell } from '../../src/domain/utils/cell';
 
 const folders: string[] = [];
@@ -99,13 +104,14 @@ export class TestPhone {
     return fs.readFileSync(path.resolve(this.root, file));
   }
 
-  /** Every file of the app's own, as `kept/…` or `cache/…`. */
+  /** Every file of the app's own, as `kept/…` or `cache/…`, but for the reserve. */
   files() {
     return (fs.readdirSync(this.root, { recursive: true }) as string[])
       .map((file) => file.replaceAll(path.sep, '/'))
       .filter(
         (file) => /^(kept|cache)/.test(file) && fs.statSync(path.join(this.root, file)).isFile(),
       )
+      .filter((file) => file !== `kept/${RESERVE_FILE}`)
       .sort();
   }
 

@@ -29,7 +29,7 @@ export async function exerciseFolder(folder: Folder) {
   await writer.write('!');
   await writer.close();
   await folder.moveIn(await folder.locate('c/text'), 'a/d/text');
-  const listed = [...(await folder.list('a'))].sort();
+  const listed = [...(await folder.list('a')), ...(await folder.list('a/d/text'))].sort();
   await folder.moveIn(await folder.locate('a/d/text'), 'a/b/photo');
 
   const address = await folder.copyIn(await folder.locate('a/b/photo'), 'a/e/옥상 (2).jpg');

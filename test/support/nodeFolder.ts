@@ -6,14 +6,15 @@ import type { Folder } from '../../src/domain/ports/files';
 /** A real folder. A file's address is its absolute path. */
 export function nodeFolder(root: string): Folder {
   const at = (relative: string) => path.join(root, relative);
+  const statOf = (relative: string) => fs.statSync(at(relative), { throwIfNoEntry: false });
   const prepared = (relative: string) => {
     fs.mkdirSync(path.dirname(at(relative)), { recursive: true });
     return at(relative);
   };
   return {
     locate: async (file) => (fs.existsSync(at(file)) ? at(file) : null),
-    size: async (file) => fs.statSync(at(file), { throwIfNoEntry: false })?.size ?? 0,
-    list: async (folder) => (fs.existsSync(at(folder)) ? fs.readdirSync(at(folder)) : []),
+    size: async (file) => statOf(file)?.size ?? 0,
+    list: async (folder) => (statOf(folder)?.isDirectory() ? fs.readdirSync(at(folder)) : []),
     remove: async (file) => fs.rmSync(at(file), { recursive: true, force: true }),
     moveIn: async (source, file) => fs.renameSync(source, prepared(file)),
     copyIn: async (source, file) => {

@@ -82,7 +82,7 @@ export async function backUp(app: RunningApp) {
   await app.backup.start('backup', TEST_LOGIN.password);
   const { file } = await settled(app);
   await app.backup.dismiss();
-  return app.phone.read(file.uri);
+  return app.phone.read(`cache/${file.path}`);
 }
 
 /** Picks the file and agrees to replace. Gives the last step. */

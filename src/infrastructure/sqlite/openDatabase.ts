@@ -22,8 +22,8 @@ export function isDamage(error: unknown): boolean {
 
 interface OpenOptions {
   hasPhotoFiles: boolean;
-  /** A damaged page shows only when it is read, which can be long after opening. */
-  onDamage: (error: unknown) => void;
+  /** A damaged page or a full disk can show at any time, long after opening. */
+  onFailure?: (error: unknown) => Promise<void>;
 }
 
 // Deleted rows are overwritten, so a wipe leaves nothing. Android gives SQLite no temporary folder.
@@ -57,8 +57,8 @@ export async function openDatabase(driver: SqlDriver, options: OpenOptions): Pro
   const repositories = createRepositories(driver);
   const inOrder = createQueue();
   const queue: Queue = (task) =>
-    inOrder(task).catch((error: unknown) => {
-      if (isDamage(error)) options.onDamage(error);
+    inOrder(task).catch(async (error: unknown) => {
+      await options.onFailure?.(error);
       throw error;
     });
   const changes = createCell(0);

@@ -1,15 +1,16 @@
+import { BackupChecker, type BackupSummary, type CheckedParts } from './BackupChecker';
+import { parseBackupJson } from './backupJson';
+import { Checksums } from './Checksums';
+import { ChangedBackup, InvalidBackup } from './InvalidBackup';
+import type { Progress } from './progress';
+import { noteBackup } from './ReminderService';
 import { DATA_PARTS } from '../../domain/backupFormat';
 import { isStorageFull, Refusal, bestEffort } from '../../domain/errors';
 import type { ByteReader, PickedFile } from '../../domain/ports/files';
 import { photoFile, PHOTOS_FOLDER, UNFINISHED_FOLDER } from '../../domain/storageLayout';
 import type { Context } from '../context';
-import { requireSpace } from '../requireSpace';
-import { BackupChecker, type BackupSummary, type CheckedParts } from './BackupChecker';
-import { parseBackupJson } from './backupJson';
-import { Checksums } from './Checksums';
-import { ChangedBackup, InvalidBackup } from './InvalidBackup';
-import { SPACE_MARGIN, type Progress } from './progress';
-import { noteBackup } from './ReminderService';
+import { requireSpace, SPACE_MARGIN } from '../requireSpace';
+import { pathsBelow, removePhotoFolders } from '../storage/photoFolders';
 
 const READ_BYTES = 256 * 1024;
 // Checking this many bytes of records keeps a phone busy for about a frame.
@@ -87,8 +88,14 @@ export class Restore {
   }
 
   private async discard(): Promise<void> {
-    await bestEffort(this.context.files.kept.remove(`${PHOTOS_FOLDER}/${this.photoSet}`));
+    await bestEffort(this.removePhotos());
     await bestEffort(this.context.database.writeQuietly(({ staging }) => staging.discard()));
+  }
+
+  private async removePhotos(): Promise<void> {
+    const { kept } = this.context.files;
+    const set = `${PHOTOS_FOLDER}/${this.photoSet}`;
+    await removePhotoFolders(this.context, [...(await pathsBelow(kept, set)), set]);
   }
 
   private async read(reader: ByteReader, onBytes: Progress): Promise<BackupSummary> {

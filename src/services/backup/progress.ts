@@ -1,5 +1,2 @@
 /** Reports how much is done, from 0 to 1, and lets the screen draw. Throws once cancelled. */
 export type Progress = (done: number) => Promise<void>;
-
-/** Room that the system and the database keep for themselves. */
-export const SPACE_MARGIN = 20_000_000;

@@ -1,6 +1,6 @@
 import { Checksums } from './Checksums';
 import { findLeftOut, type LeftOut } from './leftOut';
-import { SPACE_MARGIN, type Progress } from './progress';
+import type { Progress } from './progress';
 import { noteBackup } from './ReminderService';
 import { writeRecords } from './writeRecords';
 import { backupFileName, type Counts } from '../../domain/backupFormat';
@@ -10,7 +10,8 @@ import type { Folder, TextWriter } from '../../domain/ports/files';
 import type { Repositories } from '../../domain/ports/repositories';
 import type { Instant, Photo, PhotoImport } from '../../domain/records';
 import { timestamp, type Context } from '../context';
-import { requireSpace } from '../requireSpace';
+import { requireSpace, SPACE_MARGIN } from '../requireSpace';
+import { removeOlderBackups } from '../storage/exports';
 import { writeExport } from '../writeExport';
 
 interface Contents {
@@ -128,6 +129,7 @@ export async function writeBackup(
       revision: result.revision,
     };
     await bestEffort(database.write(({ flags }) => noteBackup(flags, made)));
+    await bestEffort(removeOlderBackups(files.cache, place.path));
     return { name, ...place, ...result };
   } catch (error) {
     if (error instanceof PhotosFailed) return writeBackup(context, notStored, progress, unreadable);

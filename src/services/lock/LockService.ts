@@ -13,6 +13,7 @@ import type { Profile } from '../../domain/records';
 import type { Cell } from '../../domain/utils/cell';
 import { createQueue } from '../../domain/utils/queue';
 import type { Context } from '../context';
+import { evenWhenFull } from '../storage/reserve';
 
 export type Proof = 'password' | 'mobile number' | 'password or mobile number';
 
@@ -143,7 +144,10 @@ export class LockService {
 
   private store(event: LockEvent): Promise<void> {
     const { attempts } = this.after(event);
-    return this.context.database.writeQuietly(({ profile }) => profile.setAttempts(attempts));
+    const { database, files } = this.context;
+    return evenWhenFull(files, () =>
+      database.writeQuietly(({ profile }) => profile.setAttempts(attempts)),
+    );
   }
 
   private async storeAndSend(event: LockEvent): Promise<void> {
