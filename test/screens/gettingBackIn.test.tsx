@@ -1,7 +1,18 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { TEST_LOGIN } from '../../dev/testLogin';
-import { button, fill, leaveApp, openApp, sees, settle, tap, unlock } from '../support/onScreen';
+import { holdAt } from '../support/holdAt';
+import {
+  button,
+  field,
+  fill,
+  leaveApp,
+  openApp,
+  sees,
+  settle,
+  tap,
+  unlock,
+} from '../support/onScreen';
 import { MINUTE, ownedPhone } from '../support/runningApp';
 import { version1Backup } from '../support/version1';
 
@@ -63,4 +74,45 @@ test('after six minutes in the file picker, Login leads on to the restore and a 
   expect(screen.queryByText(/tries left|Set a new password/)).toBeNull();
   await unlock('2468');
   expect(button('Job Info')).toBeOnTheScreen();
+});
+
+test('Erase everything asks a last question, and forgets the number on leaving', async () => {
+  const phone = await openApp(await ownedPhone({ jobs: 1 }));
+  await tap('Forgot password?');
+  expect(field('Mobile number')).toHaveProp('placeholder', 'Your mobile number');
+  for (const leave of [
+    () => tap('Erase everything', 'Cancel'),
+    () => tap('Restore a backup', 'Back'),
+    () => tap('Erase everything').then(() => leaveApp(phone, () => phone.pass(1000))),
+  ]) {
+    await fill({ 'Mobile number': number });
+    await leave();
+    expect(field('Mobile number')).toHaveDisplayValue('');
+  }
+  expect(phone.sql('SELECT id FROM jobs')).toHaveLength(1);
+});
+
+test('erasing gives way between folders and shows its progress, after a kill too', async () => {
+  const phone = await ownedPhone({ jobs: 2, photos: 4 });
+  const device = phone.device();
+  let draw;
+  device.scheduler.yieldToScreen = () => new Promise((resolve) => (draw = resolve));
+  await openApp(phone, device);
+  await tap('Forgot password?');
+  await fill({ 'Mobile number': number });
+  await tap('Erase everything', 'Erase');
+  draw();
+  await settle();
+  sees('Erasing everything', /^33%/);
+  expect(phone.files().length).toBeGreaterThan(2);
+  screen.unmount();
+
+  const killed = phone.snapshot();
+  const hold = holdAt(killed, 'remove');
+  await openApp(killed);
+  sees('Erasing everything');
+  hold.release();
+  await settle();
+  sees('Set up your log');
+  expect(killed.files()).toEqual(['kept/log/bandal.db']);
 });

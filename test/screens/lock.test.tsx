@@ -164,7 +164,7 @@ test('the wipe ends on Setup, and the next owner finds nothing of the last', asy
   await leaveApp(phone, () => phone.pass(5 * MINUTE));
   await tap('Forgot password?');
   await fill({ 'Mobile number': number });
-  await tap('Erase everything');
+  await tap('Erase everything', 'Erase');
 
   await fill({
     Name: 'Next',
