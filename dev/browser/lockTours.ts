@@ -8,7 +8,11 @@ async function lock(user: PreviewUser, stop: Stop): Promise<void> {
   await stop('login');
   await user.tap('Forgot password?');
   await stop('forgot-password');
-  await user.tap('Back', 'Change password');
+  await user.fill({ 'Mobile number': TEST_LOGIN.phone });
+  await user.tap('Erase everything');
+  await user.sees('Erase everything?');
+  await stop('erase');
+  await user.tap('Cancel', 'Back', 'Change password');
   await stop('change-password');
   await user.tap('Back', 'Backup / Restore');
   await stop('backup');
@@ -28,6 +32,7 @@ async function lock(user: PreviewUser, stop: Stop): Promise<void> {
   await user.tap('Set a new password');
   await stop('new-password');
   await user.tap('Cancel', 'Done');
+  await stop('login-after-restore');
   for (const message of [/4 tries/, /3 tries/, /2 tries/, /1 try/, /Too many tries/]) {
     await user.unlock('wrong');
     await user.sees(message);
@@ -35,4 +40,33 @@ async function lock(user: PreviewUser, stop: Stop): Promise<void> {
   await stop('login-locked');
 }
 
-export const lockTours = { lock };
+async function damage(user: PreviewUser, stop: Stop): Promise<void> {
+  await user.page.goto('/?sample=20&photos=3&damaged');
+  await user.button('Repair').waitFor();
+  await stop('damaged');
+  await user.tap('Repair');
+  await user.sees('These will be missing');
+  await stop('repair');
+  await user.tap('Repair');
+  await user.unlock();
+  await user.tap('Job Info');
+  await user.fill({ 'Job name': 'Half a job' });
+  await user.tap('Back', 'Settings');
+  await user.button('Remove it').scrollIntoViewIfNeeded();
+  await stop('set-aside');
+  await user.tap('Remove it');
+  await stop('remove-set-aside');
+  await user.tap('Remove', 'Backup / Restore');
+  const backup = await user.download('Create backup');
+  await stop('backup-left-out');
+  await user.tap('Done');
+  await user.pickFiles('Restore', backup);
+  await user.sees('Restore this backup?');
+  await user.setVisibility('hidden');
+  await user.page.clock.fastForward('06:00');
+  await user.setVisibility('visible');
+  await user.sees('The restore is not finished');
+  await stop('restore-waiting');
+}
+
+export const lockTours = { lock, damage };

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import './animateInJavaScript';
 import { createBrowserDevice } from './createBrowserDevice';
+import { damageLog } from './damageLog';
 import { drawSitePhoto } from './drawSitePhoto';
 import { settings } from './settings';
 import { Bandal } from '../../src/Bandal';
@@ -12,7 +13,9 @@ const { sampleJobs: jobs, samplePhotos: photos, sampleWorkers: workers, seed } =
 const prepared =
   jobs === null
     ? null
-    : installSampleLog(device, { jobs, seed, photos, workers, jpegOf: drawSitePhoto });
+    : installSampleLog(device, { jobs, seed, photos, workers, jpegOf: drawSitePhoto }).then(() =>
+        settings.damagesSample ? damageLog(device) : undefined,
+      );
 
 export default function PreviewApp(): ReactElement | null {
   const [ready, setReady] = useState(prepared === null);

@@ -14,6 +14,15 @@ function base64Of(blob: Blob): Promise<string> {
   });
 }
 
+async function bytesIn(folder: FileSystemDirectoryHandle): Promise<number> {
+  let bytes = 0;
+  for await (const entry of folder.values()) {
+    if (entry instanceof FileSystemFileHandle) bytes += (await entry.getFile()).size;
+    if (entry instanceof FileSystemDirectoryHandle) bytes += await bytesIn(entry);
+  }
+  return bytes;
+}
+
 export interface BrowserFolder extends Folder {
   put(path: string, blob: Blob): Promise<void>;
 }
@@ -47,6 +56,13 @@ export function browserFolder(root: string): BrowserFolder {
   const putFrom = async (uri: string, path: string): Promise<void> =>
     put(path, await (await fetch(uri)).blob());
 
+  async function remove(path: string): Promise<void> {
+    addresses.delete(path);
+    await directory(parentOf(path))
+      .then((parent) => parent.removeEntry(nameOf(path), { recursive: true }))
+      .catch(orNull);
+  }
+
   function addressOf(path: string, file: File): string {
     const uri = addresses.get(path) ?? URL.createObjectURL(file);
     addresses.set(path, uri);
@@ -65,18 +81,17 @@ export function browserFolder(root: string): BrowserFolder {
       return addressOf(path, await fileAt(path));
     },
     size: async (path) => (await fileAt(path).catch(orNull))?.size ?? 0,
+    folderSize: async (path) => (await directory(path).then(bytesIn, orNull)) ?? 0,
     list: async (path) => {
       const folder = await directory(path).catch(orNull);
       return folder ? Array.fromAsync(folder.keys()) : [];
     },
-    remove: async (path) => {
-      await directory(parentOf(path))
-        .then((parent) => parent.removeEntry(nameOf(path), { recursive: true }))
-        .catch(orNull);
-    },
+    remove,
     moveIn: async (sourceUri, path) => {
       await putFrom(sourceUri, path);
       URL.revokeObjectURL(sourceUri);
+      const [source] = [...addresses].find(([, uri]) => uri === sourceUri) ?? [];
+      if (source !== undefined) await remove(source);
     },
     readBase64: async (path) => base64Of(await fileAt(path)),
     writeBase64: (path, base64) => putFrom(`data:;base64,${base64}`, path),

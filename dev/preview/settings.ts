@@ -6,6 +6,7 @@ const numberSetting = (name: string): number | null =>
 /** The preview's settings, from its address. docs/development.md lists them. */
 export const settings = {
   camera: address.get('camera'),
+  damagesSample: address.has('damaged'),
   freeBytes: numberSetting('freeBytes'),
   sampleJobs: numberSetting('sample'),
   samplePhotos: numberSetting('photos') ?? 9,

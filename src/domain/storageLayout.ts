@@ -1,7 +1,7 @@
-/** Holds the database and its photos together, so that one rename sets both aside. */
 export const LOG_FOLDER = 'log';
 export const DATABASE_NAME = 'bandal.db';
 export const PHOTOS_FOLDER = `${LOG_FOLDER}/photos`;
+/** Logs that were set aside, each in a folder named after the time, laid out like `LOG_FOLDER`. */
 export const DAMAGED_FOLDER = 'damaged';
 /** Photos as the camera or the album gave them, until each is resized and stored. */
 export const PICKED_FOLDER = `${LOG_FOLDER}/picked`;

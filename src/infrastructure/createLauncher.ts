@@ -1,13 +1,17 @@
 import { bestEffort, isStorageFull, reportError } from '../domain/errors';
 import type { LockState } from '../domain/lockMachine';
 import { isDamage, NewerDatabase, openDatabase } from './sqlite/openDatabase';
+import { openSalvage } from './sqlite/salvage';
+import type { Database } from '../domain/ports/database';
 import type { Device } from '../domain/ports/device';
-import { EXPORTS_FOLDER, PHOTOS_FOLDER } from '../domain/storageLayout';
+import { DATABASE_NAME, EXPORTS_FOLDER, PHOTOS_FOLDER } from '../domain/storageLayout';
 import { technicalCause } from '../domain/technicalCause';
 import { createCell, type Cell } from '../domain/utils/cell';
 import { createQueue } from '../domain/utils/queue';
 import { createServices } from '../services/createServices';
 import type { Launch, Launcher, OpenProblem } from '../services/launch';
+import { Recovery } from '../services/recovery/Recovery';
+import { settleSpare } from '../services/recovery/spareLog';
 import { evenWhenFull, holdReserve } from '../services/storage/reserve';
 
 function problemOf(error: unknown): OpenProblem {
@@ -16,16 +20,23 @@ function problemOf(error: unknown): OpenProblem {
   return isStorageFull(error) ? 'full' : 'unavailable';
 }
 
+function throwIfDamage(error: unknown): void {
+  if (isDamage(error)) throw error;
+  reportError(error);
+}
+
 /** Wires the services to a device. Nothing here grows with the number of records. */
 export function createLauncher(device: Device, lockState: Cell<LockState>): Launcher {
   const state = createCell<Launch>({ status: 'opening' });
   const inOrder = createQueue();
-  let connection: { close(): Promise<void> } | undefined;
+  let database: Database | undefined;
   let stopWatching: (() => void) | undefined;
 
   function fail(error: unknown): void {
     reportError(error);
-    state.set({ status: 'failed', problem: problemOf(error), cause: technicalCause(error) });
+    const problem = problemOf(error);
+    const failed = { status: 'failed', cause: technicalCause(error) } as const;
+    state.set(problem === 'damaged' ? { ...failed, problem, recovery } : { ...failed, problem });
   }
 
   async function onFailure(error: unknown): Promise<void> {
@@ -35,27 +46,36 @@ export function createLauncher(device: Device, lockState: Cell<LockState>): Laun
 
   async function close(): Promise<void> {
     stopWatching?.();
-    if (connection) await bestEffort(connection.close());
-    connection = stopWatching = undefined;
+    if (database) await bestEffort(database.close());
+    database = stopWatching = undefined;
   }
 
-  async function open(startOver: boolean): Promise<void> {
-    await close();
+  async function connect(name: string, hasPhotoFiles: boolean): Promise<Database> {
+    const driver = await device.databaseFile.open(name);
     try {
-      if (startOver) await device.databaseFile.setAside(String(device.clock.now()));
-      const hasPhotoFiles = (await device.files.kept.list(PHOTOS_FOLDER)).length > 0;
-      const driver = await device.databaseFile.open();
-      connection = driver;
-      const database = await evenWhenFull(device.files, () =>
+      return await evenWhenFull(device.files, () =>
         openDatabase(driver, { hasPhotoFiles, onFailure }),
       );
-      connection = database;
+    } catch (error) {
+      await bestEffort(driver.close());
+      throw error;
+    }
+  }
+
+  async function open(wasRestored = false): Promise<void> {
+    await close();
+    try {
+      await settleSpare(device.files.kept);
+      const hasPhotoFiles = (await device.files.kept.list(PHOTOS_FOLDER)).length > 0;
+      database = await connect(DATABASE_NAME, hasPhotoFiles);
 
       const services = createServices({ ...device, database }, lockState);
       await services.lock.load();
+      await services.setAside.finish().catch(throwIfDamage);
       await bestEffort(holdReserve(device.files));
+      if (wasRestored) services.backup.announceRestore(true);
       stopWatching = services.lock.watchPresence();
-      state.set({ status: 'ready', services, startOnRestore: startOver });
+      state.set({ status: 'ready', services });
       await bestEffort(services.wipe.finish());
     } catch (error) {
       await close();
@@ -63,14 +83,24 @@ export function createLauncher(device: Device, lockState: Cell<LockState>): Laun
     }
   }
 
+  const recovery = new Recovery(device, {
+    withSalvage: async (work) => {
+      const driver = await device.databaseFile.open();
+      return openSalvage(driver)
+        .then(work)
+        .finally(() => driver.close());
+    },
+    openSpare: (name) => inOrder(close).then(() => connect(name, false)),
+    reopen: (after) => inOrder(() => open(after === 'restore')),
+  });
+
   return {
     state,
-    open: () => inOrder(() => open(false)),
-    startOver: () =>
-      inOrder(async () => {
-        const launch = state.get();
-        if (launch.status === 'failed' && launch.problem === 'damaged') await open(true);
-      }),
+    open: async () => {
+      // A cancelled recovery may still be clearing up.
+      if (state.get().status === 'failed') await recovery.runner.dismiss();
+      await inOrder(() => open());
+    },
     close: () => inOrder(close),
   };
 }

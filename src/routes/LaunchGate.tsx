@@ -8,6 +8,7 @@ import { AwayCover } from './AwayCover';
 import { LockGate } from './LockGate';
 import { ServicesContext } from '../hooks/useServices';
 import { CrashBoundary } from '../pages/trouble/CrashBoundary';
+import { DamageScreen } from '../pages/trouble/DamageScreen';
 import { OpenFailedScreen } from '../pages/trouble/OpenFailedScreen';
 import { useLock } from '../redux/lockStore';
 import type { Launcher } from '../services/launch';
@@ -29,13 +30,19 @@ export function LaunchGate({ launcher }: { launcher: Launcher }): ReactElement |
   }, [ready]);
 
   if (!ready) return null;
-  if (launch.status === 'failed')
-    return <OpenFailedScreen problem={launch.problem} cause={launch.cause} launcher={launcher} />;
+  if (launch.status === 'failed') {
+    const retry = (): Promise<void> => launcher.open();
+    return launch.problem === 'damaged' ? (
+      <DamageScreen cause={launch.cause} recovery={launch.recovery} onRetry={retry} />
+    ) : (
+      <OpenFailedScreen cause={launch.cause} problem={launch.problem} onRetry={retry} />
+    );
+  }
   return (
     <ServicesContext value={launch.services}>
       <AwayCover>
         <CrashBoundary>
-          <LockGate key={logGeneration} startOnRestore={launch.startOnRestore} />
+          <LockGate key={logGeneration} />
         </CrashBoundary>
       </AwayCover>
     </ServicesContext>

@@ -12,7 +12,7 @@ import { useLock } from '../redux/lockStore';
 const ON_BACKUP = { routes: [{ name: 'Entry' }, { name: 'Backup' }] };
 
 /** Mounts the private screens while the lock is open, and only then. Key it by the log. */
-export function LockGate({ startOnRestore }: { startOnRestore: boolean }): ReactElement {
+export function LockGate(): ReactElement {
   const { backup, wipe } = useServices();
   const phase = useLock((state) => state.phase);
   const sessionId = useLock((state) => state.sessionId);
@@ -34,12 +34,12 @@ export function LockGate({ startOnRestore }: { startOnRestore: boolean }): React
     );
   }
 
-  const restoring = phase === 'setup' ? startOnRestore : backup.step()?.kind === 'restored';
+  const restored = backup.step()?.kind === 'restored';
   return (
     <ScreenStack
       key={sessionId}
       screens={phase === 'setup' ? setupScreens : lockedScreens}
-      initialState={restoring && sessionId === firstSessionId ? ON_BACKUP : undefined}
+      initialState={restored && sessionId === firstSessionId ? ON_BACKUP : undefined}
     />
   );
 }

@@ -56,7 +56,8 @@ export class Sweeper {
   private async removeStrayPhotos(): Promise<void> {
     const { database, files, scheduler } = this.context;
     const { writers, writersSoFar } = this;
-    if (writers > 0) return;
+    // The photos of a damaged log are strays too, until they have been set aside.
+    if (writers > 0 || (await database.read(({ flags }) => flags.get('settingAside')))) return;
     const wanted = new Set(await database.read(({ archive }) => archive.photoFiles()));
     let verified: Promise<void> | undefined;
 

@@ -16,6 +16,7 @@ import { PhotoImporter } from './photos/PhotoImporter';
 import { PhotoPickService } from './photos/PhotoPickService';
 import { PhotoService } from './photos/PhotoService';
 import { PhotoShareService } from './photos/PhotoShareService';
+import { SetAsideService } from './recovery/SetAsideService';
 import { StatisticsService } from './StatisticsService';
 import { Sweeper } from './Sweeper';
 import { WorkerService } from './WorkerService';
@@ -42,6 +43,7 @@ export interface Services {
   statistics: StatisticsService;
   backup: BackupService;
   reminder: ReminderService;
+  setAside: SetAsideService;
   sweeper: Sweeper;
   clock: Clock;
   presence: Presence;
@@ -64,6 +66,7 @@ export function createServices(context: Context, lockState: Cell<LockState>): Se
     picker,
     backup,
     reminder: new ReminderService(context),
+    setAside: new SetAsideService(context),
     owner: new OwnerService(context, lock),
     privacy: new PrivacyService(context),
     wipe: new WipeService(context, lock, backup, importer),

@@ -12,6 +12,7 @@ import { TEST_LOGIN } from '../../dev/testLogin';
 import { createPhoneDevice } from '../../src/infrastructure/expo/createPhoneDevice';
 import { system } from '../standIns/expoFileSystem';
 import { held } from '../standIns/expoImageManipulator';
+import { onDamageScreen, recover, spoilPage } from '../support/damage';
 import { drawPhoto } from '../support/drawPhoto';
 import { exerciseFolder, FOLDER_CONTRACT } from '../support/folderContract';
 import { addJob, addWorker, launch, leftoversOn, recordsOn, settled } from '../support/runningApp';
@@ -88,9 +89,6 @@ test('a job with a photo and pay is stored, backed up, and deleted with all that
   await app.jobs.remove(slot.id);
   expect(recordsOn(app.phone)).toMatchObject({ photos: [], participants: [] });
   expect(leftoversOn(app.phone)).toEqual([]);
-  await app.close();
-  await device.databaseFile.setAside('1');
-  expect(system.disk.files()).toContain('kept/damaged/1/bandal.db');
 });
 
 async function shootOnFullPhone({ rowFits } = { rowFits: true }) {
@@ -179,13 +177,35 @@ test.each([
   },
 );
 
-test('a waiting shot is set aside with a damaged log', async () => {
-  const { app } = await shootOnFullPhone();
-  await app.close();
-  await device.databaseFile.setAside('1');
-  await (await launch(system.disk, device)).picker.recover();
-  expect(shotsOnDisk()).toEqual([expect.stringMatching('^kept/damaged/1/')]);
-});
+test.each([
+  ['repair', { photos: 1, shotsAside: 0 }],
+  ['restore', { photos: 2, shotsAside: 1 }],
+])(
+  'a %s sets the damaged file aside, and a waiting shot is stored or goes with it',
+  async (way, expected) => {
+    const { app: first } = await shootOnFullPhone();
+    await first.close();
+    const damaged = spoilPage(system.disk, 'sqlite_autoindex_flags_1', (page) => page.fill(0)).read(
+      'kept/log/bandal.db',
+    );
+    const uri = `file://${system.disk.put('provider/chat.bin', version1Backup())}`;
+    getDocumentAsync.mockResolvedValue({ assets: [{ uri }] });
+
+    const { app } = await recover(await onDamageScreen(system.disk, device), way);
+    await app.picker.recover();
+    expect(recordsOn(system.disk).photos).toHaveLength(expected.photos);
+    expect(shotsOnDisk()).toEqual(
+      Array(expected.shotsAside).fill(expect.stringMatching('^kept/damaged/')),
+    );
+    const aside = system.disk.files().filter((file) => file.startsWith('kept/damaged/'));
+    expect(system.disk.read(aside[0]).equals(damaged)).toBe(true);
+    expect((await app.setAside.find()).bytes).toBe(
+      Buffer.concat(aside.map((file) => system.disk.read(file))).length,
+    );
+    await app.setAside.remove();
+    expect(leftoversOn(system.disk)).toEqual([]);
+  },
+);
 
 test('Erase everything removes a shot that an earlier run left waiting', async () => {
   const { app } = await shootOnFullPhone();

@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import { screen } from '@testing-library/react-native';
 
 import { setErrorReporter } from '../../src/domain/errors';
+import { spoilPage } from '../support/damage';
 import { leaveApp, openApp, openUnlocked, sees, settle, tap, unlock } from '../support/onScreen';
 import { MINUTE, ownedPhone } from '../support/runningApp';
 import { version1Backup } from '../support/version1';
@@ -44,9 +45,26 @@ test('a damaged log offers Try again and Restore, and the restore brings the rec
   await tap('Try again');
   await tap('Details');
   sees('The log could not be opened', /file is not a database/);
-  await tap('Restore', 'Restore', 'Replace data', 'Done');
+  expect(screen.queryByText('Repair')).toBeNull();
+  await tap('Restore', 'Replace data', 'Done');
   await unlock();
   sees('₩150,000');
+});
+
+test('a backup finds damage, Repair says what is lost, and Settings removes the old log', async () => {
+  const phone = await ownedPhone({ jobs: 2, photos: 4 });
+  await openUnlocked(spoilPage(phone, 'documents', (page) => page.fill(0)));
+  await tap('Settings', 'Backup / Restore', 'Create backup');
+  sees('Its file is damaged. Nothing has been erased.');
+  await tap('Repair');
+  sees('These will be missing', /^2 documents\./);
+  await tap('Repair');
+  await unlock();
+  await tap('Settings');
+  sees('It takes 1 MB. The repair could not read 2 documents.');
+  await tap('Remove it', 'Remove');
+  expect(screen.queryByText(/damaged log/)).toBeNull();
+  expect(phone.files()).toHaveLength(5);
 });
 
 test('a log from a newer version says to update, and offers no Restore', async () => {

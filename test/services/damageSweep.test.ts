@@ -1,25 +1,17 @@
-import path from 'node:path';
-
 import fc from 'fast-check';
 
 import { TEST_LOGIN } from '../../dev/testLogin';
-import { pagesOn, spoilPage } from '../support/damage';
+import { pagesOn, photoNames, recover, spoilPage, zeroTail } from '../support/damage';
 import { launch, launcherOn, ownedPhone, recordsOn, restore, settled } from '../support/runningApp';
 import { TestPhone } from '../support/TestPhone';
 
 const { seed } = fc.readConfigureGlobal();
-let template;
+let template, whole;
 
 beforeAll(async () => {
   template = await ownedPhone({ jobs: 60, photos: 30, seed });
+  whole = recordsOn(template);
 });
-
-const photoNames = (phone) =>
-  phone
-    .files()
-    .filter((file) => file.endsWith('.jpg'))
-    .map((file) => path.basename(file))
-    .sort();
 
 /** Unlocks, sweeps and backs up for as long as the app lets it. Gives the backup, if one is made. */
 async function backUpIfAble(phone, launcher) {
@@ -35,25 +27,59 @@ async function backUpIfAble(phone, launcher) {
   return step?.kind === 'written' ? phone.read(step.file.uri) : null;
 }
 
-test('whichever page is damaged, no photo goes, and a backup is either whole or refused as damage', async () => {
-  let named = 0;
-  for (const page of pagesOn(template)) {
-    const phone = spoilPage(template.snapshot(), page.number);
-    const launcher = launcherOn(phone.device());
-    const backup = await backUpIfAble(phone, launcher);
-    expect([page, photoNames(phone)]).toEqual([page, photoNames(template)]);
-    if (backup) {
-      const fresh = await launch(new TestPhone());
-      await restore(fresh, backup);
-      expect([page, recordsOn(fresh.phone)]).toEqual([page, recordsOn(template)]);
-    } else {
-      expect([page, launcher.state.get().problem]).toEqual([page, 'damaged']);
-      named++;
-    }
-    await launcher.close();
+/** Whatever a repair keeps is right, and whatever it does not keep is owned up to. */
+async function expectHonestRepair(phone, launcher, page) {
+  const original = phone.read(phone.databasePath);
+  const { offer, app } = await recover(launcher, 'repair');
+  await app.lock.unlock(TEST_LOGIN.password);
+  await app.sweeper.sweep();
+  expect(phone.read(`kept/damaged/${phone.wall}/bandal.db`).equals(original)).toBe(true);
+  expect(phone.sql('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+
+  const now = recordsOn(phone);
+  const hasLostWorkers = now.workers.length < whole.workers.length;
+  const lineOf = (row) => JSON.stringify(hasLostWorkers ? { ...row, worker_id: 0 } : row);
+  for (const [table, rows] of Object.entries(now)) {
+    const known = new Set(whole[table].map(lineOf));
+    expect([page, rows.filter((row) => !known.has(lineOf(row)))]).toEqual([page, []]);
+    if (offer.lost.match(`unknown number of .*${table}`)) continue;
+    const [, said = 0] = offer.lost.match(`(\\d+) ${table.slice(0, -1)}`) ?? [];
+    expect([page, table, Number(said)]).toEqual([page, table, whole[table].length - rows.length]);
   }
-  expect(named).toBeGreaterThan(30);
-});
+  if (page.name in now && page.isLeaf) {
+    expect(whole[page.name].length - now[page.name].length).toBeLessThanOrEqual(page.rows);
+  } else if (!(page.name in now) && page.name !== 'sqlite_schema') {
+    expect([page, offer.lost]).toEqual([page, '']);
+  }
+}
+
+test.each([
+  ['its last 512 bytes', zeroTail],
+  ['all of it', (page) => page.fill(0)],
+])(
+  'whichever page loses %s, Bandal does no harm, names the damage and repairs it',
+  async (_part, spoil) => {
+    const unrepairable = new Set();
+    for (const page of pagesOn(template)) {
+      const phone = spoilPage(template.snapshot(), page.number, spoil);
+      const launcher = launcherOn(phone.device());
+      const backup = await backUpIfAble(phone, launcher);
+      if (backup) {
+        const fresh = await launch(new TestPhone());
+        await restore(fresh, backup);
+        expect([page, recordsOn(fresh.phone)]).toEqual([page, whole]);
+      } else {
+        expect([page, launcher.state.get().problem]).toEqual([page, 'damaged']);
+        if (await launcher.state.get().recovery.canRepair())
+          await expectHonestRepair(phone, launcher, page);
+        else unrepairable.add(page.name);
+      }
+      expect([page, photoNames(phone)]).toEqual([page, photoNames(template)]);
+      await launcher.close();
+    }
+    expect([...unrepairable]).toEqual(['sqlite_schema', 'profile']);
+  },
+);
 
 test('one flipped bit in the index of photo files deletes no photo, and stops a backup', async () => {
   const phone = spoilPage(

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { Platform } from 'react-native';
 
+import { bytesIn } from '../support/nodeFolder';
 import { TestPhone } from '../support/TestPhone';
 
 /** What the tests decide. `content://` addresses lead into the disk's `provider` folder. */
@@ -14,12 +15,6 @@ export const system = {
   capacity: null,
   sqliteWhenFull: 'database or disk is full',
 };
-
-const bytesIn = (folder) =>
-  fs
-    .readdirSync(folder, { recursive: true })
-    .map((name) => fs.statSync(path.join(folder, name)))
-    .reduce((sum, stat) => sum + (stat.isFile() ? stat.size : 0), 0);
 
 /** Other apps take all the space that is free now. */
 export const fillDisk = () => (system.capacity = bytesIn(system.disk.root));

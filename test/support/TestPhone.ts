@@ -11,12 +11,7 @@ import { nodeFolder } from './nodeFolder';
 import { JPEG_QUALITY, shrinkTarget } from '../../src/domain/photoRules';
 import type { Device } from '../../src/domain/ports/device';
 import type { CameraAccess, PickedPhoto } from '../../src/domain/ports/photos';
-import {
-  DAMAGED_FOLDER,
-  DATABASE_NAME,
-  LOG_FOLDER,
-  RESERVE_FILE,
-} from '../../src/domain/storageLayout';
+import { DATABASE_NAME, LOG_FOLDER, RESERVE_FILE } from '../../src/domain/storageLayout';
 import { createCell } from '../../src/domain/utils/cell';
 
 const folders: string[] = [];
@@ -57,6 +52,8 @@ export class TestPhone {
   /** A connection that `removeAll` closes, since Windows cannot delete an open database. */
   static connect(file: string) {
     const connection = new Sqlite(file);
+    // expo-sqlite does not turn SQLite's defensive mode on.
+    connection.unsafeMode();
     connections.push(connection);
     return connection;
   }
@@ -131,15 +128,11 @@ export class TestPhone {
     const cache = nodeFolder(at('cache'));
     return {
       databaseFile: {
-        open: async () => {
-          fs.mkdirSync(path.dirname(this.databasePath), { recursive: true });
-          return this.stepped(nodeDriver(TestPhone.connect(this.databasePath)));
+        open: async (name = DATABASE_NAME) => {
+          const folder = path.dirname(this.databasePath);
+          fs.mkdirSync(folder, { recursive: true });
+          return this.stepped(nodeDriver(TestPhone.connect(path.join(folder, name))));
         },
-        setAside: (name) =>
-          nodeFolder(at('kept')).moveIn(
-            path.dirname(this.databasePath),
-            `${DAMAGED_FOLDER}/${name}`,
-          ),
       },
       files: {
         kept: this.stepped(nodeFolder(at('kept'))),

@@ -1,17 +1,23 @@
 import fs from 'node:fs';
+import path from 'node:path';
 
+import { launcherOn, settled } from './runningApp';
 import type { TestPhone } from './TestPhone';
+import { TEST_LOGIN } from '../../dev/testLogin';
 
 const PAGE_BYTES = 4096;
 
 /** Every page of the database, with the table or index that it belongs to. */
 export function pagesOn(phone: TestPhone) {
-  const owners = phone.sql('SELECT pageno, name, pagetype FROM dbstat');
+  const owners = phone.sql('SELECT pageno, name, pagetype, ncell FROM dbstat');
   const count = fs.statSync(phone.databasePath).size / PAGE_BYTES;
   return Array.from({ length: count }, (_, index) => {
-    const { name = 'pointer map', pagetype } =
-      owners.find(({ pageno }) => pageno === index + 1) ?? {};
-    return { number: index + 1, name, isLeaf: pagetype === 'leaf' };
+    const {
+      name = 'pointer map',
+      pagetype,
+      ncell,
+    } = owners.find(({ pageno }) => pageno === index + 1) ?? {};
+    return { number: index + 1, name, isLeaf: pagetype === 'leaf', rows: ncell };
   });
 }
 
@@ -31,3 +37,35 @@ export function spoilPage(
   fs.writeFileSync(phone.databasePath, file);
   return phone;
 }
+
+/** Launches, and makes a backup if it takes that to find the damage. */
+export async function onDamageScreen(phone: TestPhone, device = phone.device()) {
+  const launcher = launcherOn(device);
+  await launcher.open();
+  const { services } = launcher.state.get();
+  await services?.backup.start('backup', TEST_LOGIN.password).then(() => settled(services));
+  expect(launcher.state.get().problem).toBe('damaged');
+  return launcher;
+}
+
+/** Starts a repair or a restore from the damage screen, and gives the step that it stops at. */
+export async function beginRecovery(launcher, way: 'repair' | 'restore') {
+  const { recovery } = launcher.state.get();
+  await recovery[way]();
+  const { get, subscribe } = recovery.runner.step;
+  return settled({ backup: { step: get, subscribe } });
+}
+
+/** Agrees to it too, and gives the offer and the app that opens. */
+export async function recover(launcher, way: 'repair' | 'restore') {
+  const offer = await beginRecovery(launcher, way);
+  await launcher.state.get().recovery.runner.agree();
+  return { offer, app: launcher.state.get().services };
+}
+
+export const photoNames = (phone: TestPhone) =>
+  phone
+    .files()
+    .filter((file) => file.endsWith('.jpg'))
+    .map((file) => path.basename(file))
+    .sort();

@@ -10,6 +10,7 @@ export async function exerciseFolder(folder: Folder) {
   const missing = [
     await folder.locate('a/none'),
     await folder.size('a/none'),
+    await folder.folderSize('a'),
     [...(await folder.list('a'))],
   ];
   await folder.remove('a/none');
@@ -37,6 +38,7 @@ export async function exerciseFolder(folder: Folder) {
     address === (await folder.locate('a/e/옥상 (2).jpg')),
     await folder.size('a/e/옥상 (2).jpg'),
     ...(await folder.list('a/e')),
+    await folder.folderSize('a'),
   ];
 
   const reader = await folder.openReader('a/b/photo');
@@ -63,12 +65,12 @@ export async function exerciseFolder(folder: Folder) {
 }
 
 export const FOLDER_CONTRACT = {
-  missing: [null, 0, []],
+  missing: [null, 0, 0, []],
   missingReadsFail: [true, true, true],
   text: 'a longer first version',
   overwritten: [4, '/9j/+w=='],
   listed: ['b', 'd'],
-  copied: [true, 7, '옥상 (2).jpg'],
+  copied: [true, 7, '옥상 (2).jpg', 14],
   chunks: [[0xef, 0xbb, 0xbf, 0xeb], [0xb0, 0xa9, 0x21], []],
   removed: [null],
 };

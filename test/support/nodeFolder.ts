@@ -3,6 +3,12 @@ import path from 'node:path';
 
 import type { Folder } from '../../src/domain/ports/files';
 
+export const bytesIn = (folder: string): number =>
+  fs
+    .readdirSync(folder, { recursive: true })
+    .map((name) => fs.statSync(path.join(folder, name)))
+    .reduce((sum, stat) => sum + (stat.isFile() ? stat.size : 0), 0);
+
 /** A real folder. A file's address is its absolute path. */
 export function nodeFolder(root: string): Folder {
   const at = (relative: string) => path.join(root, relative);
@@ -14,6 +20,7 @@ export function nodeFolder(root: string): Folder {
   return {
     locate: async (file) => (fs.existsSync(at(file)) ? at(file) : null),
     size: async (file) => statOf(file)?.size ?? 0,
+    folderSize: async (folder) => (statOf(folder) ? bytesIn(at(folder)) : 0),
     list: async (folder) => (statOf(folder)?.isDirectory() ? fs.readdirSync(at(folder)) : []),
     remove: async (file) => fs.rmSync(at(file), { recursive: true, force: true }),
     moveIn: async (source, file) => fs.renameSync(source, prepared(file)),

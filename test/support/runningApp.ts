@@ -69,7 +69,7 @@ export async function addWorker(app: RunningApp, name: string) {
 export function settled({ backup }: Pick<RunningApp, 'backup'>) {
   return new Promise((resolve) => {
     const check = () => {
-      if (['writing', 'checking', 'replacing'].includes(backup.step()?.kind)) return;
+      if (['writing', 'checking', 'repairing', 'replacing'].includes(backup.step()?.kind)) return;
       stop();
       resolve(backup.step());
     };

@@ -15,6 +15,20 @@ export interface Database {
   close(): Promise<void>;
 }
 
+export interface Losses {
+  /** By the plural name of each kind of record that lost some. */
+  counts: Record<string, number>;
+  /** The kinds of which not even the number could be read. */
+  uncounted: string[];
+}
+
+/** What can still be had from a damaged database. */
+export interface Salvage {
+  hasOwner(): Promise<boolean>;
+  /** Copies the profile and every readable record into an empty log. */
+  copyInto(log: Repositories, progress: (done: number) => Promise<void>): Promise<Losses>;
+}
+
 export type SqlValue = string | number | null;
 
 export interface SqlDriver {
@@ -26,7 +40,6 @@ export interface SqlDriver {
 }
 
 export interface DatabaseFile {
-  open(): Promise<SqlDriver>;
-  /** Keeps the closed database and its photos under that name, so that the next one is empty. */
-  setAside(name: string): Promise<void>;
+  /** Opens the log's database, or another in its folder. A missing one is created empty. */
+  open(name?: string): Promise<SqlDriver>;
 }

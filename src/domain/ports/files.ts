@@ -16,6 +16,8 @@ export interface Folder {
   locate(path: string): Promise<string | null>;
   /** Zero if the file is missing. */
   size(path: string): Promise<number>;
+  /** Of all the files below it. Zero if it is missing. */
+  folderSize(path: string): Promise<number>;
   /** The names inside a folder; none if it is missing, or is a file. */
   list(path: string): Promise<string[]>;
   /** Removes a file or a whole folder, if it is there. */

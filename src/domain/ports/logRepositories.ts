@@ -11,13 +11,15 @@ export interface ProfileRepository {
   setAttempts(attempts: Attempts): Promise<void>;
 }
 
-type FlagName =
+export type FlagName =
   | 'allowScreenshots'
   | 'wipeUnfinished'
   | 'pickingForJob'
   | 'revision'
   | 'lastBackup'
-  | 'reminderPutOffAt';
+  | 'reminderPutOffAt'
+  | 'settingAside'
+  | 'lostInRepair';
 
 /** Facts about this phone. They are in no backup. */
 export interface FlagRepository {

@@ -3,7 +3,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { openExpoDatabase } from './expoDatabase';
 import type { DatabaseFile } from '../../domain/ports/database';
 import type { Files, Folder } from '../../domain/ports/files';
-import { DAMAGED_FOLDER, DATABASE_NAME, LOG_FOLDER } from '../../domain/storageLayout';
+import { DATABASE_NAME, LOG_FOLDER } from '../../domain/storageLayout';
 
 /** A place for a file to be moved or copied to: its folder exists and the file does not. */
 export function vacantFile(root: Directory, path: string): File {
@@ -28,6 +28,10 @@ function expoFolder(root: Directory): Folder {
     size: async (path) => {
       const file = new File(root, path);
       return file.exists ? file.size : 0;
+    },
+    folderSize: async (path) => {
+      const folder = new Directory(root, path);
+      return folder.exists ? (folder.size ?? 0) : 0;
     },
     list: async (path) => {
       const folder = new Directory(root, path);
@@ -71,14 +75,9 @@ export function expoFiles(): Files {
 }
 
 export const expoDatabaseFile: DatabaseFile = {
-  open: async () => {
+  open: async (name = DATABASE_NAME) => {
     const folder = new Directory(Paths.document, LOG_FOLDER);
     folder.create({ idempotent: true });
-    return openExpoDatabase(DATABASE_NAME, folder.uri);
-  },
-  setAside: async (name) => {
-    new Directory(Paths.document, DAMAGED_FOLDER).create({ idempotent: true });
-    const target = new Directory(Paths.document, DAMAGED_FOLDER, name);
-    await new Directory(Paths.document, LOG_FOLDER).move(target);
+    return openExpoDatabase(name, folder.uri);
   },
 };

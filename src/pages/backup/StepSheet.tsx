@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { OfferSheet } from './OfferSheet';
 import { ProgressSheet } from './ProgressSheet';
+import { RepairSheet } from './RepairSheet';
 import { RestoredSheet } from './RestoredSheet';
 import { WrittenSheet } from './WrittenSheet';
 import { AppText } from '../../components/AppText';
@@ -26,6 +27,10 @@ export function StepSheet({ step, onAgree, onClose }: Props): ReactElement {
       return (
         <ProgressSheet title="Checking the backup" percent={step.percent} onCancel={onClose} />
       );
+    case 'repairing':
+      return <ProgressSheet title="Reading the log" percent={step.percent} onCancel={onClose} />;
+    case 'repairable':
+      return <RepairSheet lost={step.lost} onAgree={onAgree} onClose={onClose} />;
     case 'replacing':
       return <ProgressSheet title="Replacing the data" percent={100} />;
     case 'written':

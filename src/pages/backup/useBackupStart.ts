@@ -18,7 +18,7 @@ interface BackupStart extends Pick<Action, 'failure'> {
   closeRequest: () => void;
 }
 
-const NOT_STARTED = { message: 'That could not be started', detail: 'Please try again.' };
+export const NOT_STARTED = { message: 'That could not be started', detail: 'Please try again.' };
 
 export function useBackupStart(forgotPassword: boolean): BackupStart {
   const { backup } = useServices();

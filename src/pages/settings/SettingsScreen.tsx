@@ -3,6 +3,7 @@ import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ScreenshotSetting } from './ScreenshotSetting';
+import { RemoveSetAsideSheet, SetAsideCard } from './SetAsideLog';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/buttons/Button';
 import { Screen } from '../../components/frames/Screen';
@@ -10,6 +11,7 @@ import { ScreenHeader } from '../../components/frames/ScreenHeader';
 import { ReadFailure } from '../../components/notices/ReadFailure';
 import { ListRow } from '../../components/rows/ListRow';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../routes/routeParams';
 import { layout } from '../../theme/layout';
@@ -17,8 +19,10 @@ import { layout } from '../../theme/layout';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { owner, lock } = useServices();
   const details = useLiveQuery(useCallback(() => owner.details(), [owner]));
+  const [removing, setRemoving] = useRetainedState('removing', false);
   return (
     <Screen
+      sheet={removing && <RemoveSetAsideSheet onClose={() => setRemoving(false)} />}
       header={<ScreenHeader title="Settings" />}
       footer={<Button label="Lock now" icon="lock" onPress={() => lock.lockNow()} />}
     >
@@ -42,6 +46,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         onPress={() => navigation.navigate('Backup')}
       />
       <ScreenshotSetting />
+      <SetAsideCard onRemove={() => setRemoving(true)} />
       <View style={layout.centred}>
         <AppText variant="caption">Bandal {Constants.expoConfig?.version}</AppText>
       </View>

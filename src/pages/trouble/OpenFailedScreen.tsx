@@ -1,10 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { TroubleScreen } from './TroubleScreen';
-import { Button } from '../../components/buttons/Button';
-import { InfoCard } from '../../components/cards/InfoCard';
 import { useAction } from '../../hooks/useAction';
-import type { Launcher, OpenProblem } from '../../services/launch';
+import type { OpenProblem } from '../../services/launch';
 
 const ADVICE: Record<OpenProblem, string> = {
   damaged: 'Its file is damaged. Nothing has been erased.',
@@ -13,33 +11,23 @@ const ADVICE: Record<OpenProblem, string> = {
   unavailable: 'Your records are untouched. If this goes on, restart the phone.',
 };
 
-export function OpenFailedScreen({
-  problem,
-  cause,
-  launcher,
-}: {
+interface Props {
   problem: OpenProblem;
   cause: string;
-  launcher: Launcher;
-}): ReactElement {
+  onRetry: () => Promise<void>;
+  sheet?: ReactNode;
+  children?: ReactNode;
+}
+
+export function OpenFailedScreen({ problem, onRetry, ...rest }: Props): ReactElement {
   const { run, busy } = useAction();
   return (
     <TroubleScreen
       title="The log could not be opened"
       caption={ADVICE[problem]}
-      cause={cause}
       busy={busy}
-      onRetry={() => run(() => launcher.open())}
-    >
-      {problem === 'damaged' && (
-        <InfoCard
-          icon="backup"
-          title="Restore a backup"
-          caption="The damaged log and its photos are kept aside on this phone."
-        >
-          <Button label="Restore" tone="onCard" onPress={() => run(() => launcher.startOver())} />
-        </InfoCard>
-      )}
-    </TroubleScreen>
+      onRetry={() => run(onRetry)}
+      {...rest}
+    />
   );
 }

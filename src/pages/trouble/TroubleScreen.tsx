@@ -14,6 +14,7 @@ interface Props {
   cause: string;
   busy?: boolean;
   onRetry: () => void;
+  sheet?: ReactNode;
   children?: ReactNode;
 }
 
@@ -23,12 +24,16 @@ export function TroubleScreen({
   cause,
   busy,
   onRetry,
+  sheet,
   children,
 }: Props): ReactElement {
   const [showsCause, setShowsCause] = useState(false);
   return (
-    <Screen footer={<Button label="Try again" icon="repeat" busy={busy} onPress={onRetry} />}>
-      <Welcome title={title} caption={caption} airy />
+    <Screen
+      sheet={sheet}
+      footer={<Button label="Try again" icon="repeat" busy={busy} onPress={onRetry} />}
+    >
+      <Welcome title={title} caption={caption} airy={!children} />
       {children}
       {showsCause ? (
         <Card>

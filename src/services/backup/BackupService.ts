@@ -1,5 +1,5 @@
-import type { BackupAction, BackupStep, RestoreOffer } from './backupSteps';
-import { Restore } from './Restore';
+import type { BackupAction, BackupStep } from './backupSteps';
+import { Restore, restoreOffer } from './Restore';
 import { StepRunner, type Run } from './StepRunner';
 import { writeBackup } from './writeBackup';
 import { bestEffort } from '../../domain/errors';
@@ -152,31 +152,17 @@ export class BackupService {
   private async restore(picked: PickedFile, run: Run): Promise<void> {
     // Replacing rows would keep the damage. The damage screen restores into a new file.
     await this.context.database.read(({ archive }) => archive.verify());
-    await this.sweeper.keepAwayDuring(() =>
-      new Restore(this.context).run(picked, run.progress, async (summary) =>
-        run.ask(await this.offerOf(summary)),
-      ),
-    );
+    await this.sweeper.keepAwayDuring(() => new Restore(this.context).run(picked, run));
     this.announceRestore(this.step() !== null);
     await this.importer.abandon();
     await bestEffort(this.sweeper.sweep());
-  }
-
-  private offerOf({ createdAt, counts }: Omit<RestoreOffer, 'atStake'>): Promise<BackupStep> {
-    return this.context.database.read(async ({ archive, drafts }) => {
-      const atStake = {
-        ...(await archive.changedSince(createdAt)),
-        drafts: (await drafts.latestUnsaved()) !== null,
-      };
-      return { kind: 'checked', offer: { createdAt, counts, atStake } };
-    });
   }
 
   /** An offer follows the log. A result ends when the log changes or its file goes. */
   private async review(): Promise<void> {
     const step = this.runner.step.get();
     let next = step;
-    if (step?.kind === 'checked') next = await this.offerOf(step.offer);
+    if (step?.kind === 'checked') next = await restoreOffer(this.context, step.offer);
     if (step?.kind === 'written') {
       const isGone = (await this.context.files.cache.locate(step.file.path)) === null;
       if (isGone || (await this.revision()) !== step.revision) next = null;

@@ -1,9 +1,11 @@
 import { BackupChecker, type BackupSummary, type CheckedParts } from './BackupChecker';
 import { parseBackupJson } from './backupJson';
+import type { BackupStep, RestoreOffer } from './backupSteps';
 import { Checksums } from './Checksums';
 import { ChangedBackup, InvalidBackup } from './InvalidBackup';
 import type { Progress } from './progress';
 import { noteBackup } from './ReminderService';
+import type { Run } from './StepRunner';
 import { DATA_PARTS } from '../../domain/backupFormat';
 import { isStorageFull, Refusal, bestEffort } from '../../domain/errors';
 import type { ByteReader, PickedFile } from '../../domain/ports/files';
@@ -21,26 +23,35 @@ function unreadable(error: unknown): never {
   throw new Refusal('The file could not be read', 'Save it to this phone, then pick it again.');
 }
 
+export function restoreOffer(
+  { database }: Context,
+  { createdAt, counts }: Omit<RestoreOffer, 'atStake'>,
+): Promise<BackupStep> {
+  return database.read(async ({ archive, drafts }) => {
+    const atStake = {
+      ...(await archive.changedSince(createdAt)),
+      drafts: (await drafts.latestUnsaved()) !== null,
+    };
+    return { kind: 'checked', offer: { createdAt, counts, atStake } };
+  });
+}
+
 /** One restore: staged beside the log, then either committed or discarded. */
 export class Restore {
-  private readonly photoSet: string;
   private readonly checksums: Checksums;
   private imagesRead = 0;
 
-  constructor(private readonly context: Context) {
-    this.photoSet = context.random.uuid();
+  constructor(
+    private readonly context: Context,
+    private readonly photoSet = context.random.uuid(),
+  ) {
     this.checksums = new Checksums(context.sha256);
   }
 
-  /** `consent` resolves once the user has agreed, and throws if they do not. */
-  async run(
-    picked: PickedFile,
-    progress: Progress,
-    consent: (summary: BackupSummary) => Promise<void>,
-  ): Promise<void> {
+  async run(picked: PickedFile, { progress, ask }: Run): Promise<void> {
     try {
       const summary = await this.stage(picked, progress);
-      await consent(summary);
+      await ask(await restoreOffer(this.context, summary));
       await this.commit(summary);
     } catch (error) {
       await this.discard();

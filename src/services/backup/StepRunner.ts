@@ -10,6 +10,7 @@ class Cancelled extends Error {}
 const FAILURES: Record<Working, string> = {
   writing: 'The backup could not be made',
   checking: 'The restore did not finish',
+  repairing: 'The repair did not finish',
 };
 
 /** How the work talks to the user. Each call throws once the user has cancelled. */

@@ -13,13 +13,15 @@ export interface RestoreOffer {
   atStake: ChangedRecords & { drafts: boolean };
 }
 
-export type Working = 'writing' | 'checking';
+export type Working = 'writing' | 'checking' | 'repairing';
 
-/** Where a backup or a restore stands. The screen shows one sheet for each. */
+/** Where a backup, a restore or a repair stands. The screen shows one sheet for each. */
 export type BackupStep =
   | { kind: Working; percent: number }
   | { kind: 'written'; file: BackupFile; revision: string | null }
   | { kind: 'checked'; offer: RestoreOffer }
+  /** `lost` is empty when every record could be read. */
+  | { kind: 'repairable'; lost: string }
   | { kind: 'replacing' }
   | { kind: 'restored'; forgotPassword: boolean }
   | { kind: 'failed'; failure: Failure };

@@ -96,7 +96,7 @@ export class LockService {
   watchPresence(): () => void {
     const { presence, departures } = this.context;
     let departureSaved: Promise<boolean> | null = null;
-    return presence.subscribe((appState) => {
+    const stop = presence.subscribe((appState) => {
       if (appState === 'background' && departureSaved === null) {
         const departure = this.readClocks();
         this.send({ type: 'left' });
@@ -114,6 +114,11 @@ export class LockService {
         });
       }
     });
+    return () => {
+      stop();
+      // Nobody would judge that absence, and the cover would stay.
+      if (departureSaved !== null) this.send({ type: 'returned', departure: null });
+    };
   }
 
   private async check(proof: Proof, secret: string): Promise<Profile> {
