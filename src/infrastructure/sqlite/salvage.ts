@@ -35,6 +35,13 @@ function isSound(table: RecordTableName, record: object): boolean {
   return problemsWith(backupRecordRules[table], record).length === 0;
 }
 
+async function isOrphan(
+  { jobs, drafts }: Repositories,
+  { jobId }: { jobId?: string },
+): Promise<boolean> {
+  return jobId !== undefined && !(await jobs.get(jobId)) && !(await drafts.get(jobId));
+}
+
 function falseIfRefused(error: unknown): false {
   if (/constraint failed|cannot store/.test(String(error))) return false;
   throw error;
@@ -71,7 +78,7 @@ export async function openSalvage(driver: SqlDriver): Promise<Salvage> {
         let kept = 0;
         const held = await eachReadableRow(driver, table, async (record) => {
           await progress(index / tables.length);
-          if (!isSound(table, record)) return;
+          if (!isSound(table, record) || (await isOrphan(into, record))) return;
           if ((await STORE[table](into, record as never).catch(falseIfRefused)) !== false) kept++;
         });
         const name = table === 'photo_imports' ? 'waiting photos' : table;
