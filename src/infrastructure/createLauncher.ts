@@ -71,6 +71,7 @@ export function createLauncher(device: Device, lockState: Cell<LockState>): Laun
 
       const services = createServices({ ...device, database }, lockState);
       await services.lock.load();
+      await services.numberPad.load().catch(throwIfDamage);
       await services.setAside.finish().catch(throwIfDamage);
       await bestEffort(holdReserve(device.files));
       if (wasRestored) services.backup.announceRestore(true);

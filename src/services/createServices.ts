@@ -9,6 +9,7 @@ import { JobService } from './jobs/JobService';
 import { LedgerService } from './jobs/LedgerService';
 import { SearchService } from './jobs/SearchService';
 import { LockService } from './lock/LockService';
+import { NumberPadService } from './lock/NumberPadService';
 import { OwnerService } from './lock/OwnerService';
 import { PrivacyService } from './lock/PrivacyService';
 import { WipeService } from './lock/WipeService';
@@ -28,6 +29,7 @@ export interface Services {
   lock: LockService;
   owner: OwnerService;
   privacy: PrivacyService;
+  numberPad: NumberPadService;
   wipe: WipeService;
   ledger: LedgerService;
   jobs: JobService;
@@ -69,6 +71,7 @@ export function createServices(context: Context, lockState: Cell<LockState>): Se
     setAside: new SetAsideService(context),
     owner: new OwnerService(context, lock),
     privacy: new PrivacyService(context),
+    numberPad: new NumberPadService(context),
     wipe: new WipeService(context, lock, backup, importer),
     ledger: new LedgerService(context),
     jobs: new JobService(context, importer),

@@ -60,6 +60,20 @@ test('Login has the focus, Enter unlocks, and the busy state is up before hashin
   expect(states.join()).not.toContain(password);
 });
 
+test('the 123 switch gives the number pad, keeps what was typed, and is remembered', async () => {
+  let phone = await openApp(await ownedPhone());
+  for (const isOn of [true, false]) {
+    await fill({ Password: '24' });
+    await tap('Number pad');
+    expect(field('Password')).toHaveDisplayValue('24');
+    screen.unmount();
+    phone = await openApp(phone.snapshot());
+    const { keyboardType, secureTextEntry, autoFocus } = field('Password').props;
+    expect([keyboardType === 'number-pad', secureTextEntry, autoFocus]).toEqual([isOn, true, true]);
+    expect(screen.getByRole('button', { name: 'Number pad', selected: isOn })).toBeOnTheScreen();
+  }
+});
+
 test('five wrong tries lock the field for 30 s, through a restart', async () => {
   const first = await openApp(await ownedPhone());
   for (const message of [

@@ -13,6 +13,7 @@ export interface ProfileRepository {
 
 export type FlagName =
   | 'allowScreenshots'
+  | 'numberPad'
   | 'wipeUnfinished'
   | 'pickingForJob'
   | 'revision'

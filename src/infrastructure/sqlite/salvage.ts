@@ -9,7 +9,7 @@ import type { Repositories } from '../../domain/ports/repositories';
 import type { JobDraft, Participant, Photo, Profile } from '../../domain/records';
 import { problemsWith } from '../../domain/validation';
 
-const FLAGS_KEPT: FlagName[] = ['allowScreenshots', 'pickingForJob'];
+const FLAGS_KEPT: FlagName[] = ['allowScreenshots', 'numberPad', 'pickingForJob'];
 
 /** Parents come before their children. */
 const STORE: Record<RecordTableName, (into: Repositories, record: never) => Promise<void>> = {

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NumberPadSwitch } from './NumberPadSwitch';
 import { useUnlock } from './useUnlock';
 import { WaitingRestore } from './WaitingRestore';
 import { Button } from '../../components/buttons/Button';
@@ -11,11 +12,15 @@ import { EntryScreen } from '../../components/frames/EntryScreen';
 import { Welcome } from '../../components/frames/Welcome';
 import { AttemptNotice } from '../../components/notices/AttemptNotice';
 import { useLockout } from '../../hooks/useLockout';
+import { useServices } from '../../hooks/useServices';
 import { useLock } from '../../redux/lockStore';
 import type { ScreenProps } from '../../routes/routeParams';
+import { layout } from '../../theme/layout';
 import { NewPasswordSheet } from '../backup/NewPasswordSheet';
 
 export function LoginScreen({ navigation }: ScreenProps<'Entry'>): ReactElement {
+  const { numberPad } = useServices();
+  const onNumberPad = useSyncExternalStore(numberPad.isOn.subscribe, numberPad.isOn.get);
   const form = useUnlock();
   const wait = useLockout();
   const offersNewPassword = useLock((state) => state.offersNewPassword);
@@ -29,11 +34,12 @@ export function LoginScreen({ navigation }: ScreenProps<'Entry'>): ReactElement 
       <WaitingRestore onOpen={() => navigation.navigate('Backup')} />
       <Card>
         <PasswordField
-          // A new field when the wait ends, so that it takes the focus again.
-          key={String(wait > 0)}
+          // A new field when the wait ends or the keyboard changes, so that it takes the focus.
+          key={`${wait > 0} ${onNumberPad}`}
           label="Password"
           autoFocus={wait === 0 && navigation.isFocused()}
           editable={wait === 0}
+          {...(onNumberPad && { keyboardType: 'number-pad' })}
           returnKeyType="go"
           submitBehavior="submit"
           onSubmitEditing={form.unlock}
@@ -41,13 +47,17 @@ export function LoginScreen({ navigation }: ScreenProps<'Entry'>): ReactElement 
         />
         <AttemptNotice failure={form.failure} secondsToWait={wait} />
       </Card>
-      <Button
-        label="Unlock"
-        icon="unlock"
-        disabled={wait > 0}
-        busy={form.busy}
-        onPress={form.unlock}
-      />
+      <View style={layout.row}>
+        <NumberPadSwitch isOn={onNumberPad} onPress={() => numberPad.toggle()} />
+        <Button
+          grow={1}
+          label="Unlock"
+          icon="unlock"
+          disabled={wait > 0}
+          busy={form.busy}
+          onPress={form.unlock}
+        />
+      </View>
       {offersNewPassword && (
         <Button
           label="Set a new password"
