@@ -109,3 +109,14 @@ test.each([
     'damaged',
   ]);
 });
+
+test('a flipped bit in the name of a column leads to the damage screen too', async () => {
+  const phone = spoilPage(
+    template.snapshot(),
+    'sqlite_schema',
+    (page) => (page[page.indexOf('password_hash')] ^= 1),
+  );
+  const launcher = launcherOn(phone.device());
+  await launcher.open();
+  expect(launcher.state.get().problem).toBe('damaged');
+});

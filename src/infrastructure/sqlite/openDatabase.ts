@@ -13,11 +13,15 @@ export class NewerDatabase extends Error {
   override readonly name = 'NewerDatabase';
 }
 
-const DAMAGE = /image is malformed|malformed database|not a database|unsupported file format/i;
+const DAMAGED_PAGE =
+  /image is malformed|malformed database|not a database|unsupported file format/i;
+// The app's SQL is fixed, so a name that it cannot find has been spoilt in the file.
+const DAMAGED_SCHEMA = /no such (table|column|index)|has no column named|foreign key mismatch/i;
 
 export function isDamage(error: unknown): boolean {
   if (error instanceof Refusal) return false;
-  return error instanceof DamagedLog || DAMAGE.test(String(error));
+  const words = String(error);
+  return error instanceof DamagedLog || DAMAGED_PAGE.test(words) || DAMAGED_SCHEMA.test(words);
 }
 
 interface OpenOptions {

@@ -14,7 +14,7 @@ const UNREADABLE_IN_A_ROW = 500;
 
 /** Any other failure may pass, and must not cost a record. */
 export function nullIfDamaged(error: unknown): null {
-  if (isDamage(error) || /no such (table|column|index)/.test(String(error))) return null;
+  if (isDamage(error)) return null;
   throw error;
 }
 
