@@ -13,7 +13,7 @@ function byteText(bytes: Uint8Array): string {
   const pieces: string[] = [];
   for (let start = 0; start < bytes.length; start += BYTES_PER_CALL) {
     const codes = bytes.subarray(start, start + BYTES_PER_CALL);
-    pieces.push(Reflect.apply(String.fromCharCode, null, codes) as string);
+    pieces.push(String.fromCharCode.apply(null, codes as unknown as number[]));
   }
   return pieces.join('');
 }
