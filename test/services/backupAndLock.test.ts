@@ -159,22 +159,27 @@ test.each(['backup', 'restore'])(
 );
 
 test.each([
-  ['a job is added', addJob],
-  ['a document is saved', (app) => app.documents.save(app.newId(), { title: 'Quote', body: '' })],
+  ['a job is added', addJob, null],
+  [
+    'a document is saved',
+    (app) => app.documents.save(app.newId(), { title: 'Quote', body: '' }),
+    null,
+  ],
   [
     'its file is swept',
     (app) => {
       app.phone.pass(1440 * MINUTE);
       return app.sweeper.sweep();
     },
+    { kind: 'failed', failure: expect.objectContaining({ message: 'That backup file is gone' }) },
   ],
-])('"Backup file ready" ends when %s', async (_when, change) => {
+])('"Backup file ready" ends when %s', async (_when, change, next) => {
   const app = await unlocked(await fullPhone());
   await app.backup.start('backup');
   await settled(app);
   await change(app);
   await new Promise(setImmediate);
-  expect(app.backup.step()).toBeNull();
+  expect(app.backup.step()).toEqual(next);
 });
 
 describe('after a restore', () => {

@@ -12,6 +12,14 @@ import type { PhotoPickService } from '../photos/PhotoPickService';
 import type { Sweeper } from '../Sweeper';
 
 const FILE_TYPE = 'application/json';
+const FILE_GONE: BackupStep = {
+  kind: 'failed',
+  failure: {
+    message: 'That backup file is gone',
+    detail:
+      'It is kept for a day, or until space runs short. If you did not send it, create another.',
+  },
+};
 
 /** Who asked for the work, and from where. */
 interface Request {
@@ -164,8 +172,8 @@ export class BackupService {
     let next = step;
     if (step?.kind === 'checked') next = await restoreOffer(this.context, step.offer);
     if (step?.kind === 'written') {
-      const isGone = (await this.context.files.cache.locate(step.file.path)) === null;
-      if (isGone || (await this.revision()) !== step.revision) next = null;
+      if ((await this.revision()) !== step.revision) next = null;
+      else if ((await this.context.files.cache.locate(step.file.path)) === null) next = FILE_GONE;
     }
     if (next !== step && this.runner.step.get() === step) this.runner.step.set(next);
   }
