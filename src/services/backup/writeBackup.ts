@@ -28,6 +28,8 @@ export interface BackupFile extends Contents {
   path: string;
 }
 
+type Image = Pick<Photo, 'id' | 'file'>;
+
 const SHARE_FOR_RECORDS = 0.1;
 
 /** The records are written by then, and list photos that the file would lack. */
@@ -56,7 +58,7 @@ export async function writeBackup(
   unreadable = new Set<string>(),
 ): Promise<BackupFile> {
   const { database, files, sha256 } = context;
-  const images: Pick<Photo, 'id' | 'file'>[] = [];
+  const images: Image[] = [];
 
   async function listAndWriteRecords(all: Repositories, writer: TextWriter): Promise<Contents> {
     await all.archive.verify();
@@ -93,21 +95,19 @@ export async function writeBackup(
     return { createdAt, counts, revision, leftOut: await findLeftOut(all, omitted) };
   }
 
+  async function writeImage(writer: TextWriter, { id, file }: Image, comma: string): Promise<void> {
+    const base64 = await files.kept.readBase64(file).catch(leaveOut);
+    if (base64 === null) return void unreadable.add(id);
+    await writer.write(`${comma}{"id":"${id}","checksum":"${await sha256(base64)}","base64":"`);
+    await writer.write(base64);
+    await writer.write('"}');
+  }
+
   async function writeImages(writer: TextWriter): Promise<void> {
     const knownUnreadable = unreadable.size;
     await writer.write(',"photos":[');
-    for (const [index, { id, file }] of images.entries()) {
-      const base64 = await files.kept.readBase64(file).catch(leaveOut);
-      if (base64 === null) {
-        unreadable.add(id);
-      } else {
-        const checksum = await sha256(base64);
-        await writer.write(
-          `${index === 0 ? '' : ','}{"id":"${id}","checksum":"${checksum}","base64":"`,
-        );
-        await writer.write(base64);
-        await writer.write('"}');
-      }
+    for (const [index, image] of images.entries()) {
+      await writeImage(writer, image, index === 0 ? '' : ',');
       await progress(SHARE_FOR_RECORDS + ((1 - SHARE_FOR_RECORDS) * index) / images.length);
     }
     if (unreadable.size > knownUnreadable) throw new PhotosFailed();
