@@ -27,10 +27,10 @@ export function restoreOffer(
   { database }: Context,
   { createdAt, counts }: Omit<RestoreOffer, 'atStake'>,
 ): Promise<BackupStep> {
-  return database.read(async ({ archive, drafts }) => {
+  return database.read(async ({ archive }) => {
     const atStake = {
       ...(await archive.changedSince(createdAt)),
-      drafts: (await drafts.latestUnsaved()) !== null,
+      drafts: await archive.hasDrafts(),
     };
     return { kind: 'checked', offer: { createdAt, counts, atStake } };
   });
