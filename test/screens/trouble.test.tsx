@@ -69,11 +69,11 @@ test('a backup finds damage, Repair says what is lost, and Settings removes the 
 
 test('the finished backup names the job of a photo that it left out', async () => {
   const phone = await ownedPhone({ jobs: 1, photos: 2 });
-  phone.sql("UPDATE jobs SET name = '옥상 방수'");
+  const [{ name }] = phone.sql('SELECT name FROM jobs');
   phone.put(phone.files().at(-1), '');
   await openUnlocked(phone);
   await tap('Settings', 'Backup / Restore', 'Create backup');
-  sees('Left out: 1 photo that could not be read', '옥상 방수, Jan 13, 2027');
+  sees('Left out: 1 photo that could not be read', `${name}, Jan 13, 2027`);
 });
 
 test('a log from a newer version says to update, and offers no Restore', async () => {

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import { TEST_LOGIN } from '../../dev/testLogin';
 import { crewNames } from '../../src/domain/crew';
 import { explain } from '../../src/domain/errors';
-import { launch, launcherOn, ownedPhone, restore } from '../support/runningApp';
+import { launch, launcherOn, ownedPhone, recordsOn, restore } from '../support/runningApp';
 import { TestPhone } from '../support/TestPhone';
 import { phoneWithVersion1, version1Backup } from '../support/version1';
 
@@ -48,12 +48,10 @@ describe('files from version 1', () => {
   });
 
   test('the database keeps its draft, which the backup never held', async () => {
-    const unsaved = async (app) => (await app.ledger.agenda('2027-02-02')).unsaved;
-    expect(await unsaved(await launch(phoneWithVersion1()))).toMatchObject({
-      name: 'Half a job',
-      income: '18만',
-    });
-    expect(await unsaved(await fromBackup())).toBeNull();
+    expect(recordsOn((await launch(phoneWithVersion1())).phone).drafts).toMatchObject([
+      { work_date: '2027-02-02', name: 'Half a job', income: '18만' },
+    ]);
+    expect(recordsOn((await fromBackup()).phone).drafts).toHaveLength(0);
   });
 });
 
