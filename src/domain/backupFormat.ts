@@ -5,18 +5,27 @@ import { FIRST_YEAR, isWorkDate, LAST_YEAR } from './dates';
 import { storedName, storedText, storedWon, wholeNumber } from './fieldRules';
 import { documentRules, jobRules, LIMITS, ownerRules, workerRules } from './formRules';
 import { JPEG_SIGNATURE } from './jpeg';
-import { roundsOf } from './passwordHash';
+import { roundsOf, STORED_SALT } from './passwordHash';
 import type { Job, Participant, Photo, Profile, TextDocument, Worker } from './records';
 import type { Rules } from './validation';
 
 export const BACKUP_FORMAT = 'worklog-backup';
 export const BACKUP_VERSION = 1;
 
-export const BACKUP_LIMITS = { records: 500_000, stringBytes: 16 * 1024 * 1024, nesting: 16 };
+export const BACKUP_LIMITS = {
+  records: 500_000,
+  stringBytes: 16 * 1024 * 1024,
+  recordBytes: 2 * 1024 * 1024,
+  nesting: 16,
+};
 
 export const LIST_NAMES = ['workers', 'jobs', 'photos', 'participants', 'documents'] as const;
 
+/** The parts of a backup's `data`. Each has a checksum. */
+export const DATA_PARTS = ['profile', ...LIST_NAMES] as const;
+
 export type ListName = (typeof LIST_NAMES)[number];
+export type DataPart = (typeof DATA_PARTS)[number];
 export type Counts = Record<ListName, number>;
 
 export interface ListedRecord {
@@ -27,8 +36,10 @@ export interface ListedRecord {
   documents: TextDocument;
 }
 
+export const BACKUP_NAME_START = 'bandal-backup_';
+
 export function backupFileName(now: number): string {
-  return `bandal-backup_${moment(now).format('YYYYMMDD-HHmmss')}.json`;
+  return `${BACKUP_NAME_START}${moment(now).format('YYYYMMDD-HHmmss')}.json`;
 }
 
 const ISO_INSTANT = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?)(Z|[+-]\d\d:?\d\d)$/;
@@ -45,6 +56,7 @@ const lowerCase = storedText((text) => text.toLowerCase());
 const uuid = lowerCase.matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'This is not a UUID');
 const dated = { id: uuid, createdAt: instant, updatedAt: instant } satisfies ObjectShape;
 const count = wholeNumber(0);
+const checksum = lowerCase.matches(/^[0-9a-f]{64}$/, 'This is not a checksum').optional();
 const personName = storedName(LIMITS.personName);
 
 export const backupHeadRules = object({ createdAt: instant });
@@ -57,13 +69,17 @@ export const backupCountRules: Rules<Counts> = object({
   documents: count,
 });
 
+export const backupChecksumRules: Rules<Partial<Record<DataPart, string>>> = object(
+  Object.fromEntries(DATA_PARTS.map((part) => [part, checksum])),
+);
+
 export const backupProfileRules: Rules<Profile> = ownerRules.shape({
   name: personName,
   passwordHash: lowerCase.test({
     message: 'This is not a password hash of 1,000 to 100,000 rounds',
     test: (hash) => roundsOf(hash) >= 1_000 && roundsOf(hash) <= 100_000,
   }),
-  salt: lowerCase.matches(/^[0-9a-f]{32}$/, 'This is not 16 bytes in hex'),
+  salt: lowerCase.matches(STORED_SALT, 'This is not 16 bytes in hex'),
   createdAt: instant,
 });
 
@@ -100,17 +116,27 @@ export const backupRecordRules: { [List in ListName]: Rules<Omit<ListedRecord[Li
   documents: documentRules.shape(dated),
 };
 
+function unwrapped(base64: string): string {
+  return base64.includes('\n') ? base64.replace(/\s/g, '') : base64;
+}
+
 // iOS skips characters that are not base64 when it decodes, so the alphabet is checked here.
+// `atob` does that three times as fast as a pattern. It passes over spaces, hence the lengths.
 function isJpegInBase64(text: string): boolean {
-  return (
-    text.length % 4 === 0 &&
-    text.startsWith(btoa(String.fromCharCode(...JPEG_SIGNATURE))) &&
-    /^[A-Za-z0-9+/]{2,4}={0,2}$/.test(text.slice(-4)) &&
-    !/[^A-Za-z0-9+/]/.test(text.slice(0, -4))
-  );
+  const padding = text.endsWith('==') ? 2 : Number(text.endsWith('='));
+  try {
+    const bytes = atob(text);
+    return (
+      bytes.length === (text.length / 4) * 3 - padding &&
+      bytes.startsWith(String.fromCharCode(...JPEG_SIGNATURE))
+    );
+  } catch {
+    return false;
+  }
 }
 
 export const backupImageRules = object({
   id: uuid,
-  base64: storedText().test({ message: 'This is not a JPEG', test: isJpegInBase64 }),
+  base64: storedText(unwrapped).test({ message: 'This is not a JPEG', test: isJpegInBase64 }),
+  checksum,
 });

@@ -1,3 +1,5 @@
+import { countOf } from './text';
+
 /** An error whose words are meant for the user. */
 export class Refusal extends Error {
   readonly detail: string | undefined;
@@ -13,6 +15,21 @@ export class LockedOut extends Refusal {
   constructor() {
     super('Too many tries');
   }
+}
+
+/** Its words hold only until the next try, wherever that is made. */
+export class WrongSecret extends Refusal {
+  readonly triesLeft: number;
+
+  constructor(secret: string, triesLeft: number) {
+    super(`Wrong ${secret}. ${countOf(triesLeft, 'try', 'tries')} left`);
+    this.triesLeft = triesLeft;
+  }
+}
+
+/** Damage that SQLite passes over in silence, and a check of the app's own has found. */
+export class DamagedLog extends Error {
+  override readonly name = 'DamagedLog';
 }
 
 export interface Failure {

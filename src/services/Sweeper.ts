@@ -1,20 +1,23 @@
 import type { Context } from './context';
-import { EXPORTS_FOLDER, PHOTOS_FOLDER, UNFINISHED_FOLDER } from '../domain/storageLayout';
+import { removeOldExports } from './storage/exports';
+import { pathsBelow, photoShards } from './storage/photoFolders';
+import { PHOTOS_FOLDER, UNFINISHED_FOLDER } from '../domain/storageLayout';
 import { createQueue } from '../domain/utils/queue';
-
-// Android shares a link to the file, and the receiving app may read it much later.
-const EXPORT_LIFETIME_MS = 24 * 60 * 60_000;
 
 /** Removes the files that nothing refers to, which a killed app or a failed delete leaves. */
 export class Sweeper {
   private writers = 0;
+  private writersSoFar = 0;
   private readonly turn = createQueue();
 
   constructor(private readonly context: Context) {}
 
   /** For work whose files have no row yet. */
   async keepAwayDuring<Result>(work: () => Promise<Result>): Promise<Result> {
-    await this.turn(async () => this.writers++);
+    await this.turn(async () => {
+      this.writers++;
+      this.writersSoFar++;
+    });
     try {
       return await work();
     } finally {
@@ -22,20 +25,22 @@ export class Sweeper {
     }
   }
 
-  async sweep(): Promise<void> {
-    const { database, files, scheduler } = this.context;
-    await this.whenAlone(async () => {
+  /** The part of a sweep that needs no database, and so can run at any time. */
+  sweepCache(): Promise<void> {
+    const { files, clock } = this.context;
+    return this.whenAlone(async () => {
       await files.cache.remove(UNFINISHED_FOLDER);
-      await this.removeOldExports();
+      await removeOldExports(files, clock.now());
     });
-    for (const set of await files.kept.list(PHOTOS_FOLDER)) {
-      const setFolder = `${PHOTOS_FOLDER}/${set}`;
-      for (const shard of await files.kept.list(setFolder)) {
-        await this.whenAlone(() => this.removeStrays(`${setFolder}/${shard}`));
-        await scheduler.yieldToScreen();
-      }
+  }
+
+  async sweep(): Promise<void> {
+    const { database, files } = this.context;
+    await this.sweepCache();
+    await this.removeStrayPhotos();
+    for (const set of await pathsBelow(files.kept, PHOTOS_FOLDER)) {
       await this.whenAlone(async () => {
-        if ((await files.kept.list(setFolder)).length === 0) await files.kept.remove(setFolder);
+        if ((await files.kept.list(set)).length === 0) await files.kept.remove(set);
       });
     }
     await this.whenAlone(() => database.writeQuietly(({ staging }) => staging.discard()));
@@ -48,20 +53,27 @@ export class Sweeper {
     });
   }
 
-  private async removeStrays(folder: string): Promise<void> {
-    const { database, files } = this.context;
-    const wanted = new Set(await database.read(({ archive }) => archive.photoFilesIn(folder)));
-    if (wanted.size === 0) return files.kept.remove(folder);
-    for (const name of await files.kept.list(folder)) {
-      if (!wanted.has(`${folder}/${name}`)) await files.kept.remove(`${folder}/${name}`);
-    }
-  }
+  private async removeStrayPhotos(): Promise<void> {
+    const { database, files, scheduler } = this.context;
+    const { writers, writersSoFar } = this;
+    // The photos of a damaged log are strays too, until they have been set aside.
+    if (writers > 0 || (await database.read(({ flags }) => flags.get('settingAside')))) return;
+    const wanted = new Set(await database.read(({ archive }) => archive.photoFiles()));
+    let verified: Promise<void> | undefined;
 
-  private async removeOldExports(): Promise<void> {
-    const { files, clock } = this.context;
-    for (const madeAt of await files.cache.list(EXPORTS_FOLDER)) {
-      const age = Math.abs(clock.now() - Number(madeAt));
-      if (age >= EXPORT_LIFETIME_MS) await files.cache.remove(`${EXPORTS_FOLDER}/${madeAt}`);
+    for (const shard of await photoShards(files.kept)) {
+      await this.turn(async () => {
+        // Work that began since the table was read may have added photos.
+        if (this.writersSoFar !== writersSoFar) return;
+        const photos = await pathsBelow(files.kept, shard);
+        const strays = photos.filter((file) => !wanted.has(file));
+        // A photo whose row is damaged looks like a stray.
+        if (strays.length > 0)
+          await (verified ??= database.read((all) => all.archive.verify('photos')));
+        for (const path of strays.length === photos.length ? [shard] : strays)
+          await files.kept.remove(path);
+      });
+      await scheduler.yieldToScreen();
     }
   }
 }

@@ -1,5 +1,6 @@
 import type { LockState } from '../domain/lockMachine';
 import { BackupService } from './backup/BackupService';
+import { ReminderService } from './backup/ReminderService';
 import type { Context } from './context';
 import { CrewService } from './CrewService';
 import { DocumentService } from './DocumentService';
@@ -8,6 +9,7 @@ import { JobService } from './jobs/JobService';
 import { LedgerService } from './jobs/LedgerService';
 import { SearchService } from './jobs/SearchService';
 import { LockService } from './lock/LockService';
+import { NumberPadService } from './lock/NumberPadService';
 import { OwnerService } from './lock/OwnerService';
 import { PrivacyService } from './lock/PrivacyService';
 import { WipeService } from './lock/WipeService';
@@ -15,6 +17,7 @@ import { PhotoImporter } from './photos/PhotoImporter';
 import { PhotoPickService } from './photos/PhotoPickService';
 import { PhotoService } from './photos/PhotoService';
 import { PhotoShareService } from './photos/PhotoShareService';
+import { SetAsideService } from './recovery/SetAsideService';
 import { StatisticsService } from './StatisticsService';
 import { Sweeper } from './Sweeper';
 import { WorkerService } from './WorkerService';
@@ -26,6 +29,7 @@ export interface Services {
   lock: LockService;
   owner: OwnerService;
   privacy: PrivacyService;
+  numberPad: NumberPadService;
   wipe: WipeService;
   ledger: LedgerService;
   jobs: JobService;
@@ -40,6 +44,8 @@ export interface Services {
   documents: DocumentService;
   statistics: StatisticsService;
   backup: BackupService;
+  reminder: ReminderService;
+  setAside: SetAsideService;
   sweeper: Sweeper;
   clock: Clock;
   presence: Presence;
@@ -52,22 +58,26 @@ export function createServices(context: Context, lockState: Cell<LockState>): Se
   const sweeper = new Sweeper(context);
   const importer = new PhotoImporter(context, sweeper);
   const photos = new PhotoService(context, importer);
-  const backup = new BackupService(context, lock, sweeper, importer);
+  const picker = new PhotoPickService(context, photos, importer);
+  const backup = new BackupService(context, lock, sweeper, importer, picker);
   return {
     lock,
     sweeper,
     importer,
     photos,
+    picker,
     backup,
-    owner: new OwnerService(context, lock, backup),
+    reminder: new ReminderService(context),
+    setAside: new SetAsideService(context),
+    owner: new OwnerService(context, lock),
     privacy: new PrivacyService(context),
+    numberPad: new NumberPadService(context),
     wipe: new WipeService(context, lock, backup, importer),
     ledger: new LedgerService(context),
     jobs: new JobService(context, importer),
     copies: new JobCopyService(context, importer),
     search: new SearchService(context),
     photoSharing: new PhotoShareService(context, lock, sweeper),
-    picker: new PhotoPickService(context, photos, importer),
     crew: new CrewService(context),
     workers: new WorkerService(context),
     documents: new DocumentService(context),

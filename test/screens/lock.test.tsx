@@ -60,6 +60,20 @@ test('Login has the focus, Enter unlocks, and the busy state is up before hashin
   expect(states.join()).not.toContain(password);
 });
 
+test('the 123 switch gives the number pad, keeps what was typed, and is remembered', async () => {
+  let phone = await openApp(await ownedPhone());
+  for (const isOn of [true, false]) {
+    await fill({ Password: '24' });
+    await tap('Number pad');
+    expect(field('Password')).toHaveDisplayValue('24');
+    screen.unmount();
+    phone = await openApp(phone.snapshot());
+    const { keyboardType, secureTextEntry, autoFocus } = field('Password').props;
+    expect([keyboardType === 'number-pad', secureTextEntry, autoFocus]).toEqual([isOn, true, true]);
+    expect(screen.getByRole('button', { name: 'Number pad', selected: isOn })).toBeOnTheScreen();
+  }
+});
+
 test('five wrong tries lock the field for 30 s, through a restart', async () => {
   const first = await openApp(await ownedPhone());
   for (const message of [
@@ -82,6 +96,31 @@ test('five wrong tries lock the field for 30 s, through a restart', async () => 
   await settle(250);
   await unlock();
   expect(button('Job Info')).toBeOnTheScreen();
+});
+
+test('Login drops its count of tries once they were spent or cleared elsewhere', async () => {
+  await openApp(await ownedPhone());
+  await unlock('wrong');
+  sees('Wrong password. 4 tries left');
+  await tap('Change password');
+  await fill({ 'Old password': 'wrong', 'New password': password, 'Confirm password': password });
+  await tap('Save', 'Back');
+  expect(everythingMounted().join()).not.toContain('4 tries');
+});
+
+test('the right password on the fifth try never shows "Too many tries"', async () => {
+  const phone = await ownedPhone();
+  phone.sql('UPDATE profile SET failed_attempts = 4');
+  const device = phone.device();
+  let paint;
+  device.scheduler.afterPaint = () => new Promise((resolve) => (paint = resolve));
+  await openApp(phone, device);
+  await unlock();
+  expect(phone.sql('SELECT failed_attempts FROM profile')).toEqual([{ failed_attempts: 5 }]);
+  expect(screen.queryByText(/Too many tries/)).toBeNull();
+  paint();
+  await settle();
+  sees(`Hello, ${TEST_LOGIN.name}`);
 });
 
 test('the app is covered from leaving until the return is judged, and hidden from the switcher', async () => {
@@ -139,7 +178,7 @@ test('the wipe ends on Setup, and the next owner finds nothing of the last', asy
   await leaveApp(phone, () => phone.pass(5 * MINUTE));
   await tap('Forgot password?');
   await fill({ 'Mobile number': number });
-  await tap('Erase everything');
+  await tap('Erase everything', 'Erase');
 
   await fill({
     Name: 'Next',
@@ -153,13 +192,17 @@ test('the wipe ends on Setup, and the next owner finds nothing of the last', asy
 
 test('Create backup asks for the password while locked, and never says "saved" after a share', async () => {
   const phone = await openApp(await ownedPhone({ jobs: 3 }));
-  await tap('Backup / Restore', 'Create backup');
+  await tap('Backup / Restore');
+  sees('No backup file on record yet.');
+  await tap('Create backup');
   expect(phone.files()).toEqual(['kept/log/bandal.db']);
   await fill({ Password: password });
   await tap('Continue');
   sees('Backup file ready');
   expect(phone.shared).toHaveLength(1);
   expect(everythingMounted().join()).not.toMatch(/saved/i);
+  await tap('Done');
+  sees('Last backup file made Jan 14, 2027, 18:30.');
 });
 
 test('Back ends a sheet that mounted with the navigator, and does not pass it', async () => {

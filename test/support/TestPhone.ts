@@ -11,7 +11,7 @@ import { nodeFolder } from './nodeFolder';
 import { JPEG_QUALITY, shrinkTarget } from '../../src/domain/photoRules';
 import type { Device } from '../../src/domain/ports/device';
 import type { CameraAccess, PickedPhoto } from '../../src/domain/ports/photos';
-import { DAMAGED_FOLDER, DATABASE_NAME, LOG_FOLDER } from '../../src/domain/storageLayout';
+import { DATABASE_NAME, LOG_FOLDER, RESERVE_FILE } from '../../src/domain/storageLayout';
 import { createCell } from '../../src/domain/utils/cell';
 
 const folders: string[] = [];
@@ -52,6 +52,8 @@ export class TestPhone {
   /** A connection that `removeAll` closes, since Windows cannot delete an open database. */
   static connect(file: string) {
     const connection = new Sqlite(file);
+    // expo-sqlite does not turn SQLite's defensive mode on.
+    connection.unsafeMode();
     connections.push(connection);
     return connection;
   }
@@ -99,13 +101,14 @@ export class TestPhone {
     return fs.readFileSync(path.resolve(this.root, file));
   }
 
-  /** Every file of the app's own, as `kept/…` or `cache/…`. */
+  /** Every file of the app's own, as `kept/…` or `cache/…`, but for the reserve. */
   files() {
     return (fs.readdirSync(this.root, { recursive: true }) as string[])
       .map((file) => file.replaceAll(path.sep, '/'))
       .filter(
         (file) => /^(kept|cache)/.test(file) && fs.statSync(path.join(this.root, file)).isFile(),
       )
+      .filter((file) => file !== `kept/${RESERVE_FILE}`)
       .sort();
   }
 
@@ -125,15 +128,11 @@ export class TestPhone {
     const cache = nodeFolder(at('cache'));
     return {
       databaseFile: {
-        open: async () => {
-          fs.mkdirSync(path.dirname(this.databasePath), { recursive: true });
-          return this.stepped(nodeDriver(TestPhone.connect(this.databasePath)));
+        open: async (name = DATABASE_NAME) => {
+          const folder = path.dirname(this.databasePath);
+          fs.mkdirSync(folder, { recursive: true });
+          return this.stepped(nodeDriver(TestPhone.connect(path.join(folder, name))));
         },
-        setAside: (name) =>
-          nodeFolder(at('kept')).moveIn(
-            path.dirname(this.databasePath),
-            `${DAMAGED_FOLDER}/${name}`,
-          ),
       },
       files: {
         kept: this.stepped(nodeFolder(at('kept'))),
@@ -176,6 +175,7 @@ export class TestPhone {
       clock: { now: () => this.wall, monotonic: () => this.monotonic },
       scheduler: { afterPaint: async () => undefined, yieldToScreen: async () => undefined },
       random: { uuid: () => this.uuid(), hex: (bytes) => randomBytes(bytes).toString('hex') },
+      sha256: async (text) => createHash('sha256').update(text).digest('hex'),
       presence: { subscribe: (listener) => this.place.subscribe(() => listener(this.place.get())) },
       departures: this.stepped({
         save: async (departure) => void (this.departure = departure),

@@ -69,7 +69,7 @@ export async function addWorker(app: RunningApp, name: string) {
 export function settled({ backup }: Pick<RunningApp, 'backup'>) {
   return new Promise((resolve) => {
     const check = () => {
-      if (['writing', 'checking', 'replacing'].includes(backup.step()?.kind)) return;
+      if (['writing', 'checking', 'repairing', 'replacing'].includes(backup.step()?.kind)) return;
       stop();
       resolve(backup.step());
     };
@@ -82,7 +82,7 @@ export async function backUp(app: RunningApp) {
   await app.backup.start('backup', TEST_LOGIN.password);
   const { file } = await settled(app);
   await app.backup.dismiss();
-  return app.phone.read(file.uri);
+  return app.phone.read(`cache/${file.path}`);
 }
 
 /** Picks the file and agrees to replace. Gives the last step. */

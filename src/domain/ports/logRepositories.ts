@@ -11,7 +11,16 @@ export interface ProfileRepository {
   setAttempts(attempts: Attempts): Promise<void>;
 }
 
-type FlagName = 'allowScreenshots' | 'wipeUnfinished' | 'pickingForJob';
+export type FlagName =
+  | 'allowScreenshots'
+  | 'numberPad'
+  | 'wipeUnfinished'
+  | 'pickingForJob'
+  | 'revision'
+  | 'lastBackup'
+  | 'reminderPutOffAt'
+  | 'settingAside'
+  | 'lostInRepair';
 
 /** Facts about this phone. They are in no backup. */
 export interface FlagRepository {
@@ -20,13 +29,23 @@ export interface FlagRepository {
   clear(): Promise<void>;
 }
 
+export type ChangedRecords = Pick<Counts, 'jobs' | 'workers' | 'documents'>;
+
 /** The log as a whole. */
 export interface ArchiveRepository {
   counts(): Promise<Counts>;
+  /** A draft counts: it can hold the only copy of a photo. */
   hasRecords(): Promise<boolean>;
+  /** Whether any draft holds text or a photo. */
+  hasDrafts(): Promise<boolean>;
+  /** When the first job was logged. */
+  firstJobAt(): Promise<Instant | null>;
   storedBytes(): Promise<number>;
-  photoFilesIn(folder: string): Promise<string[]>;
-  jobsChangedSince(instant: Instant): Promise<number>;
+  /** Throws `DamagedLog` unless every page, index and reference is sound, or those of one list. */
+  verify(list?: ListName): Promise<void>;
+  /** From the table itself, since a damaged index loses rows in silence. */
+  photoFiles(): Promise<string[]>;
+  changedSince(instant: Instant): Promise<ChangedRecords>;
   /** Hands over every record of a list in the order shown, a page at a time. */
   eachPage<List extends ListName>(
     list: List,

@@ -1,14 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getRandomValues, randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, getRandomValues, randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 
 import type { ClockReading } from '../../domain/lockMachine';
 import type { Device } from '../../domain/ports/device';
+import { hexOf } from '../../domain/utils/hex';
 import { createScheduler } from '../createScheduler';
 
 const DEPARTURE_KEY = 'wentToBackgroundAt';
 
-type SystemParts = Pick<Device, 'clock' | 'scheduler' | 'random' | 'presence' | 'departures'>;
+type SystemParts = Pick<
+  Device,
+  'clock' | 'scheduler' | 'random' | 'sha256' | 'presence' | 'departures'
+>;
 
 export function systemParts(): SystemParts {
   return {
@@ -16,11 +20,9 @@ export function systemParts(): SystemParts {
     scheduler: createScheduler(requestAnimationFrame),
     random: {
       uuid: () => randomUUID().toLowerCase(),
-      hex: (bytes) =>
-        Array.from(getRandomValues(new Uint8Array(bytes)), (byte) =>
-          byte.toString(16).padStart(2, '0'),
-        ).join(''),
+      hex: (bytes) => hexOf(getRandomValues(new Uint8Array(bytes))),
     },
+    sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     presence: {
       subscribe: (listener) => {
         const subscription = AppState.addEventListener('change', (state) => {

@@ -5,6 +5,7 @@ import {
   type ListedRecord,
   type ListName,
 } from '../../domain/backupFormat';
+import { DamagedLog } from '../../domain/errors';
 import type { SqlDriver } from '../../domain/ports/database';
 import type { ArchiveRepository } from '../../domain/ports/logRepositories';
 
@@ -25,30 +26,52 @@ export function archiveRepository(driver: SqlDriver): ArchiveRepository {
       (await oneNumber(
         driver,
         `SELECT EXISTS (SELECT 1 FROM jobs) OR EXISTS (SELECT 1 FROM workers)
-           OR EXISTS (SELECT 1 FROM documents)`,
+           OR EXISTS (SELECT 1 FROM documents) OR EXISTS (SELECT 1 FROM drafts)`,
       )) === 1,
+    hasDrafts: async () =>
+      (await oneNumber(
+        driver,
+        `SELECT EXISTS (SELECT 1 FROM drafts WHERE name || details || income <> '')
+           OR EXISTS (SELECT 1 FROM photos WHERE draft_id IS NOT NULL)`,
+      )) === 1,
+    firstJobAt: async () =>
+      (await column<string>(driver, 'SELECT created_at FROM jobs ORDER BY position LIMIT 1'))[0] ??
+      null,
     storedBytes: () =>
       oneNumber(driver, 'SELECT page_count * page_size FROM pragma_page_count, pragma_page_size'),
-    // "0" follows "/" in ASCII, so the range is exactly the paths below the folder.
-    photoFilesIn: (folder) =>
-      column(driver, 'SELECT file FROM photos WHERE file > ? AND file < ?', [
-        `${folder}/`,
-        `${folder}0`,
-      ]),
-    jobsChangedSince: (instant) =>
-      oneNumber(driver, 'SELECT count(*) FROM jobs WHERE updated_at > ?', [instant]),
+    verify: async (list) => {
+      // `quick_check` does not compare an index with its table.
+      const [verdict] = await column<string>(driver, `PRAGMA integrity_check(${list ?? 1})`);
+      if (verdict !== 'ok') throw new DamagedLog(verdict);
+      const orphans = await driver.all(`PRAGMA foreign_key_check${list ? `(${list})` : ''}`);
+      if (orphans.length > 0) throw new DamagedLog('A reference leads nowhere');
+    },
+    photoFiles: () => column(driver, 'SELECT file FROM photos NOT INDEXED'),
+    changedSince: async (instant) => {
+      const count = (list: ListName): Promise<number> =>
+        oneNumber(driver, `SELECT count(*) FROM ${list} WHERE updated_at > ?`, [instant]);
+      return {
+        jobs: await count('jobs'),
+        workers: await count('workers'),
+        documents: await count('documents'),
+      };
+    },
     eachPage: async <List extends ListName>(
       list: List,
       take: (records: ListedRecord[List][]) => Promise<void>,
     ) => {
       const sql = `
-        SELECT ${fieldsOf(list)} ${savedRows(list)}
-        AND position > coalesce((SELECT position FROM ${list} WHERE id = ?), 0)
+        SELECT ${fieldsOf(list)}, position ${savedRows(list)} AND position > ?
         ORDER BY position LIMIT ${pageSize(list)}`;
-      for (let lastId: string | undefined = ''; lastId !== undefined;) {
-        const page: ListedRecord[List][] = await driver.all(sql, [lastId]);
-        if (page.length > 0) await take(page);
-        lastId = page.at(-1)?.id;
+      for (let after = 0; ;) {
+        const page = await driver.all<ListedRecord[List] & { position?: number }>(sql, [after]);
+        if (page.length === 0) return;
+        for (const row of page) {
+          if (!row.position || row.position <= after) throw new DamagedLog('Rows are out of order');
+          after = row.position;
+          delete row.position;
+        }
+        await take(page);
       }
     },
     erase: () =>

@@ -1,9 +1,10 @@
 import { createRepositories } from './createRepositories';
 import { foldStoredJobs } from './foldStoredJobs';
 import { MIGRATIONS } from './migrations';
+import { COUNT_REVISIONS } from './revision';
 import { oneNumber } from './tables';
 import { inTransaction } from './transaction';
-import { Refusal } from '../../domain/errors';
+import { DamagedLog, Refusal } from '../../domain/errors';
 import type { Database, SqlDriver, Work } from '../../domain/ports/database';
 import { createCell } from '../../domain/utils/cell';
 import { createQueue, type Queue } from '../../domain/utils/queue';
@@ -12,21 +13,21 @@ export class NewerDatabase extends Error {
   override readonly name = 'NewerDatabase';
 }
 
-class LostDatabase extends Error {
-  override readonly name = 'LostDatabase';
-}
-
-const DAMAGE = /image is malformed|malformed database|not a database/i;
+const DAMAGED_PAGE =
+  /image is malformed|malformed database|not a database|unsupported file format/i;
+// The app's SQL is fixed, so a name that it cannot find has been spoilt in the file.
+const DAMAGED_SCHEMA = /no such (table|column|index)|has no column named|foreign key mismatch/i;
 
 export function isDamage(error: unknown): boolean {
   if (error instanceof Refusal) return false;
-  return error instanceof LostDatabase || DAMAGE.test(String(error));
+  const words = String(error);
+  return error instanceof DamagedLog || DAMAGED_PAGE.test(words) || DAMAGED_SCHEMA.test(words);
 }
 
 interface OpenOptions {
   hasPhotoFiles: boolean;
-  /** A damaged page shows only when it is read, which can be long after opening. */
-  onDamage: (error: unknown) => void;
+  /** A damaged page or a full disk can show at any time, long after opening. */
+  onFailure?: (error: unknown) => Promise<void>;
 }
 
 // Deleted rows are overwritten, so a wipe leaves nothing. Android gives SQLite no temporary folder.
@@ -39,7 +40,7 @@ async function migrate(driver: SqlDriver, hasPhotoFiles: boolean): Promise<void>
   if (version > MIGRATIONS.length) throw new NewerDatabase();
   if (version === 0) {
     // SQLite takes a lost or emptied file for a new one. Photos beside it show that it is not.
-    if (hasPhotoFiles) throw new LostDatabase();
+    if (hasPhotoFiles) throw new DamagedLog('The database is empty');
     await driver.exec('PRAGMA auto_vacuum = FULL');
   }
   if (version === MIGRATIONS.length) return;
@@ -55,27 +56,33 @@ async function migrate(driver: SqlDriver, hasPhotoFiles: boolean): Promise<void>
 export async function openDatabase(driver: SqlDriver, options: OpenOptions): Promise<Database> {
   await driver.exec(CONNECTION_SETTINGS);
   await migrate(driver, options.hasPhotoFiles);
+  await driver.exec(COUNT_REVISIONS);
 
   const repositories = createRepositories(driver);
   const inOrder = createQueue();
   const queue: Queue = (task) =>
-    inOrder(task).catch((error: unknown) => {
-      if (isDamage(error)) options.onDamage(error);
+    inOrder(task).catch(async (error: unknown) => {
+      await options.onFailure?.(error);
       throw error;
     });
-  const revision = createCell(0);
-  const writeQuietly = <Result>(work: Work<Result>): Promise<Result> =>
-    queue(() => inTransaction(driver, () => work(repositories)));
+  const changes = createCell(0);
+  const commits = createCell(0);
+  const writeQuietly = async <Result>(work: Work<Result>): Promise<Result> => {
+    const result = await queue(() => inTransaction(driver, () => work(repositories)));
+    commits.set(commits.get() + 1);
+    return result;
+  };
 
   return {
     read: (work) => queue(() => work(repositories)),
     writeQuietly,
     write: async (work) => {
       const result = await writeQuietly(work);
-      revision.set(revision.get() + 1);
+      changes.set(changes.get() + 1);
       return result;
     },
-    onChange: revision.subscribe,
+    onChange: changes.subscribe,
+    onCommit: commits.subscribe,
     close: () => queue(() => driver.close()),
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 
+import { LastBackupLine } from './LastBackupLine';
 import { ProofSheet } from './ProofSheet';
 import { StepSheet } from './StepSheet';
 import { useBackupStart } from './useBackupStart';
@@ -15,8 +16,11 @@ import type { ScreenProps } from '../../routes/routeParams';
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
   const { backup } = useServices();
   const step = useSyncExternalStore(backup.subscribe, backup.step);
+  const restoreIsWaiting = useSyncExternalStore(backup.subscribe, backup.restoreIsWaiting);
   const hasOwner = useLock((state) => state.phase !== 'setup');
-  const { begin, failure, request, closeRequest } = useBackupStart();
+  const { begin, failure, request, closeRequest } = useBackupStart(
+    navigation.getState().routes.some(({ name }) => name === 'ForgotPassword'),
+  );
 
   // A swipe back would leave the work running, and its result open to the next person.
   const idle = step === null;
@@ -29,7 +33,11 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
       }
       sheet={
         step ? (
-          <StepSheet step={step} onRestored={() => navigation.popToTop()} />
+          <StepSheet
+            step={step}
+            onAgree={() => void backup.replaceData()}
+            onClose={() => void backup.dismiss()}
+          />
         ) : (
           request && <ProofSheet {...request} onClose={closeRequest} />
         )
@@ -46,10 +54,15 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
       <ListRow
         icon="import"
         title="Restore"
-        caption="Replace what is here with a backup file."
+        caption={
+          restoreIsWaiting
+            ? 'Go on with the file that you picked.'
+            : 'Replace what is here with a backup file.'
+        }
         onPress={() => begin('restore')}
       />
       <Notice says={failure} icon="info" />
+      {hasOwner && <LastBackupLine />}
       <AppText variant="note" color="secondary">
         Whoever has a backup file can read it, so keep it somewhere private.
       </AppText>

@@ -1,12 +1,18 @@
+import { BackupChecker, type BackupSummary, type CheckedParts } from './BackupChecker';
+import { parseBackupJson } from './backupJson';
+import type { BackupStep, RestoreOffer } from './backupSteps';
+import { Checksums } from './Checksums';
+import { ChangedBackup, InvalidBackup } from './InvalidBackup';
+import type { Progress } from './progress';
+import { noteBackup } from './ReminderService';
+import type { Run } from './StepRunner';
+import { DATA_PARTS } from '../../domain/backupFormat';
 import { isStorageFull, Refusal, bestEffort } from '../../domain/errors';
 import type { ByteReader, PickedFile } from '../../domain/ports/files';
 import { photoFile, PHOTOS_FOLDER, UNFINISHED_FOLDER } from '../../domain/storageLayout';
 import type { Context } from '../context';
-import { requireSpace } from '../requireSpace';
-import { BackupChecker, type BackupSummary, type CheckedParts } from './BackupChecker';
-import { parseBackupJson } from './backupJson';
-import { InvalidBackup } from './InvalidBackup';
-import { SPACE_MARGIN, type Progress } from './progress';
+import { requireSpace, SPACE_MARGIN } from '../requireSpace';
+import { pathsBelow, removePhotoFolders } from '../storage/photoFolders';
 
 const READ_BYTES = 256 * 1024;
 // Checking this many bytes of records keeps a phone busy for about a frame.
@@ -17,16 +23,44 @@ function unreadable(error: unknown): never {
   throw new Refusal('The file could not be read', 'Save it to this phone, then pick it again.');
 }
 
+export function restoreOffer(
+  { database }: Context,
+  { createdAt, counts }: Omit<RestoreOffer, 'atStake'>,
+): Promise<BackupStep> {
+  return database.read(async ({ archive }) => {
+    const atStake = {
+      ...(await archive.changedSince(createdAt)),
+      drafts: await archive.hasDrafts(),
+    };
+    return { kind: 'checked', offer: { createdAt, counts, atStake } };
+  });
+}
+
 /** One restore: staged beside the log, then either committed or discarded. */
 export class Restore {
-  private readonly photoSet: string;
+  private readonly checksums: Checksums;
+  private imagesRead = 0;
 
-  constructor(private readonly context: Context) {
-    this.photoSet = context.random.uuid();
+  constructor(
+    private readonly context: Context,
+    private readonly photoSet = context.random.uuid(),
+  ) {
+    this.checksums = new Checksums(context.sha256);
+  }
+
+  async run(picked: PickedFile, { progress, ask }: Run): Promise<void> {
+    try {
+      const summary = await this.stage(picked, progress);
+      await ask(await restoreOffer(this.context, summary));
+      await this.commit(summary);
+    } catch (error) {
+      await this.discard();
+      throw error;
+    }
   }
 
   /** Checks the whole file, filling the staging tables and a fresh photo folder. */
-  async stage(picked: PickedFile, progress: Progress): Promise<BackupSummary> {
+  private async stage(picked: PickedFile, progress: Progress): Promise<BackupSummary> {
     const { files, database } = this.context;
     const copy = `${UNFINISHED_FOLDER}/${this.photoSet}`;
     try {
@@ -40,6 +74,7 @@ export class Restore {
       const summary = await this.read(reader, (bytes) => progress(bytes / size)).finally(() =>
         reader.close(),
       );
+      await this.compareChecksums(summary);
       const fault = await database.read(({ staging }) => staging.findFault());
       if (fault !== null) throw new InvalidBackup(fault);
       return summary;
@@ -49,18 +84,29 @@ export class Restore {
   }
 
   /** The one transaction that switches the records, and with them the photo folder. */
-  commit({ profile: owner }: BackupSummary): Promise<void> {
-    return this.context.database.writeQuietly(async ({ archive, staging, profile }) => {
+  private commit({ profile: owner, createdAt }: BackupSummary): Promise<void> {
+    return this.context.database.writeQuietly(async ({ archive, staging, profile, flags }) => {
       await archive.erase();
       await staging.publish();
       await staging.discard();
       await profile.put(owner);
+      await noteBackup(flags, {
+        madeAt: createdAt,
+        matchedAt: this.context.clock.now(),
+        revision: await flags.get('revision'),
+      });
     });
   }
 
-  async discard(): Promise<void> {
-    await bestEffort(this.context.files.kept.remove(`${PHOTOS_FOLDER}/${this.photoSet}`));
+  private async discard(): Promise<void> {
+    await bestEffort(this.removePhotos());
     await bestEffort(this.context.database.writeQuietly(({ staging }) => staging.discard()));
+  }
+
+  private async removePhotos(): Promise<void> {
+    const { kept } = this.context.files;
+    const set = `${PHOTOS_FOLDER}/${this.photoSet}`;
+    await removePhotoFolders(this.context, [...(await pathsBelow(kept, set)), set]);
   }
 
   private async read(reader: ByteReader, onBytes: Progress): Promise<BackupSummary> {
@@ -83,12 +129,25 @@ export class Restore {
     return checker.finish();
   }
 
+  private async compareChecksums({ profile, checksums: written }: BackupSummary): Promise<void> {
+    await this.checksums.add('profile', [profile]);
+    const found = await this.checksums.finish();
+    const changed = DATA_PARTS.find((part) => written[part] && written[part] !== found[part]);
+    if (changed)
+      throw new ChangedBackup(`The ${changed === 'profile' ? '' : 'list of '}${changed}`);
+  }
+
   /** Image ids gather in `imageIds`, since a commit for each photo would cost more than its file. */
   private async keep({ records, images }: CheckedParts, imageIds: string[]): Promise<void> {
-    for (const { id, base64 } of images) {
+    for (const { id, base64, checksum } of images) {
+      this.imagesRead++;
+      if (checksum && checksum !== (await this.context.sha256(base64))) {
+        throw new ChangedBackup(`Photo ${this.imagesRead}`);
+      }
       await this.context.files.kept.writeBase64(photoFile(this.photoSet, id), base64);
       imageIds.push(id);
     }
+    for (const [list, rows] of records) await this.checksums.add(list, rows);
     if (records.size === 0 && imageIds.length < 200) return;
     await this.context.database.writeQuietly(async ({ staging }) => {
       await staging.addImageIds(imageIds.splice(0));

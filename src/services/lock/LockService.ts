@@ -1,4 +1,4 @@
-import { LockedOut, Refusal } from '../../domain/errors';
+import { DamagedLog, LockedOut, Refusal, WrongSecret } from '../../domain/errors';
 import { phoneDigits } from '../../domain/fieldRules';
 import {
   nextLockState,
@@ -10,10 +10,10 @@ import {
 } from '../../domain/lockMachine';
 import { isPasswordOf } from '../../domain/passwordHash';
 import type { Profile } from '../../domain/records';
-import { countOf } from '../../domain/text';
 import type { Cell } from '../../domain/utils/cell';
 import { createQueue } from '../../domain/utils/queue';
 import type { Context } from '../context';
+import { evenWhenFull } from '../storage/reserve';
 
 export type Proof = 'password' | 'mobile number' | 'password or mobile number';
 
@@ -27,14 +27,22 @@ export class LockService {
   ) {}
 
   async load(): Promise<void> {
-    const attempts = await this.context.database.read(({ profile }) => profile.attempts());
+    const attempts = await this.context.database.read(async ({ profile, archive }) => {
+      // Setup would hand those records to whoever holds the phone.
+      if ((await profile.get()) === null && (await archive.hasRecords())) {
+        throw new DamagedLog('The records have no profile');
+      }
+      return profile.attempts();
+    });
     this.send({ type: 'logLoaded', attempts });
   }
 
-  /** Tells the lock that a restore or a wipe has been committed. */
-  logReplaced(by: 'backup' | 'nothing'): void {
-    const attempts = by === 'backup' ? NO_ATTEMPTS : null;
-    this.send({ type: 'logLoaded', attempts });
+  logRestored(offersNewPassword: boolean): void {
+    this.send({ type: 'logLoaded', attempts: NO_ATTEMPTS, offersNewPassword });
+  }
+
+  logErased(): void {
+    this.send({ type: 'logLoaded', attempts: null });
   }
 
   /** Stores the first owner of an empty log and lets them in. */
@@ -44,6 +52,17 @@ export class LockService {
       await profile.put(owner);
     });
     this.send({ type: 'opened' });
+  }
+
+  /** Stores the owner with a password that was set without the old one. */
+  resetPassword(owner: Profile): Promise<void> {
+    return this.inOrder(async () => {
+      await this.context.database.write(async ({ profile }) => {
+        await profile.put(owner);
+        await profile.setAttempts(NO_ATTEMPTS);
+      });
+      this.send({ type: 'passwordReset' });
+    });
   }
 
   unlock(password: string): Promise<void> {
@@ -70,14 +89,14 @@ export class LockService {
 
   /** Moves a running lockout on. */
   tick(): Promise<void> {
-    return this.inOrder(() => this.store({ type: 'timePassed' }));
+    return this.inOrder(() => this.settleLockout());
   }
 
   /** Covers the app in the background and judges each return. Gives the way to stop. */
   watchPresence(): () => void {
     const { presence, departures } = this.context;
     let departureSaved: Promise<boolean> | null = null;
-    return presence.subscribe((appState) => {
+    const stop = presence.subscribe((appState) => {
       if (appState === 'background' && departureSaved === null) {
         const departure = this.readClocks();
         this.send({ type: 'left' });
@@ -95,39 +114,58 @@ export class LockService {
         });
       }
     });
+    return () => {
+      stop();
+      // Nobody would judge that absence, and the cover would stay.
+      if (departureSaved !== null) this.send({ type: 'returned', departure: null });
+    };
   }
 
   private async check(proof: Proof, secret: string): Promise<Profile> {
     const owner = await this.context.database.read(({ profile }) => profile.get());
     if (owner === null) throw new Refusal('This log is not set up yet');
-    await this.store({ type: 'timePassed' });
-    if (this.state.get().attempts.lockedUntil !== null) throw new LockedOut();
-    await this.store({ type: 'tryStarted' });
+    await this.settleLockout();
+    if (this.state.get().lockoutEnds !== null) throw new LockedOut();
+    // On the disk a try is wrong until it proves right, so killing the app cannot take it back.
+    await this.store({ type: 'tryFailed' });
     await this.context.scheduler.afterPaint();
 
     if (proof !== 'mobile number' && isPasswordOf(owner, secret)) {
-      await this.store({ type: 'passwordMatched' });
+      await this.storeAndSend({ type: 'passwordMatched' });
     } else if (proof !== 'password' && phoneDigits(secret) === owner.phone) {
-      await this.store({ type: 'phoneMatched' });
+      await this.storeAndSend({ type: 'phoneMatched' });
     } else {
+      this.send({ type: 'tryFailed' });
       const left = triesLeft(this.state.get().attempts);
-      if (left <= 0) throw new LockedOut();
-      throw new Refusal(`Wrong ${proof}. ${countOf(left, 'try', 'tries')} left`);
+      throw left > 0 ? new WrongSecret(proof, left) : new LockedOut();
     }
     return owner;
   }
 
-  /** The attempts reach the disk before they reach the screen. */
-  private async store(event: LockEvent): Promise<void> {
-    const before = this.state.get();
-    const { attempts } = nextLockState(before, event, this.readClocks());
-    if (attempts === before.attempts) return;
-    await this.context.database.writeQuietly(({ profile }) => profile.setAttempts(attempts));
-    this.state.set({ ...this.state.get(), attempts });
+  private async settleLockout(): Promise<void> {
+    const event: LockEvent = { type: 'timePassed' };
+    if (this.after(event) !== this.state.get()) await this.storeAndSend(event);
+  }
+
+  private store(event: LockEvent): Promise<void> {
+    const { attempts } = this.after(event);
+    const { database, files } = this.context;
+    return evenWhenFull(files, () =>
+      database.writeQuietly(({ profile }) => profile.setAttempts(attempts)),
+    );
+  }
+
+  private async storeAndSend(event: LockEvent): Promise<void> {
+    await this.store(event);
+    this.send(event);
   }
 
   private send(event: LockEvent): void {
-    this.state.set(nextLockState(this.state.get(), event, this.readClocks()));
+    this.state.set(this.after(event));
+  }
+
+  private after(event: LockEvent): LockState {
+    return nextLockState(this.state.get(), event, this.readClocks());
   }
 
   private readClocks(): ClockReading {
