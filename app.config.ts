@@ -18,7 +18,7 @@ const config: ExpoConfig = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APP_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -28,7 +28,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

@@ -3,6 +3,9 @@ import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 
 import { EXPO_ENVIRONMENT } from './expo';
 
+// Drawing screens in Jest spends a sixth of its time collecting garbage at the default size.
+const NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`;
+
 const total = { passed: 0, failed: 0 };
 
 interface Report {
@@ -34,7 +37,13 @@ export function stage(
   rmSync(report, { force: true });
   const options = {
     maxBuffer: Infinity,
-    env: { ...process.env, ...EXPO_ENVIRONMENT, PLAYWRIGHT_JSON_OUTPUT_FILE: report, ...env },
+    env: {
+      ...process.env,
+      ...EXPO_ENVIRONMENT,
+      NODE_OPTIONS,
+      PLAYWRIGHT_JSON_OUTPUT_FILE: report,
+      ...env,
+    },
   };
   const start = Date.now();
   return new Promise((resolve) => {

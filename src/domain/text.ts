@@ -54,3 +54,12 @@ export function listOf(parts: (string | false)[]): string {
   const present = parts.filter((part) => part !== false);
   return [present.slice(0, -1).join(', '), present.at(-1)].filter(Boolean).join(' and ');
 }
+
+/** "2 jobs, 1 worker and 3 documents", from counts by plural name. Empty if all are zero. */
+export function countsInWords(counts: Record<string, number>): string {
+  return listOf(
+    Object.entries(counts).map(
+      ([plural, count]) => count > 0 && countOf(count, plural.slice(0, -1)),
+    ),
+  );
+}

@@ -3,8 +3,8 @@ import fs from 'node:fs';
 import { TEST_LOGIN } from '../../dev/testLogin';
 import { expoDatabaseFile, expoFiles } from '../../src/infrastructure/expo/expoFiles';
 import { fillDisk, system } from '../standIns/expoFileSystem';
+import { phoneWithVersion1 } from '../support/fixtures';
 import { addJob, backUp, launch, MINUTE, ownedPhone } from '../support/runningApp';
-import { phoneWithVersion1 } from '../support/version1';
 
 jest.mock('expo-file-system', () => jest.requireActual('../standIns/expoFileSystem'));
 jest.mock('expo-sqlite', () => jest.requireActual('../standIns/expoSqlite'));

@@ -14,10 +14,10 @@ import { system } from '../standIns/expoFileSystem';
 import { held } from '../standIns/expoImageManipulator';
 import { onDamageScreen, recover, spoilPage } from '../support/damage';
 import { drawPhoto } from '../support/drawPhoto';
+import { version1Backup } from '../support/fixtures';
 import { exerciseFolder, FOLDER_CONTRACT } from '../support/folderContract';
 import { addJob, addWorker, launch, leftoversOn, recordsOn, settled } from '../support/runningApp';
 import { TestPhone } from '../support/TestPhone';
-import { version1Backup } from '../support/version1';
 
 jest.mock('expo-file-system', () => jest.requireActual('../standIns/expoFileSystem'));
 jest.mock('expo-file-system/legacy', () => jest.requireActual('../standIns/expoFileSystem'));

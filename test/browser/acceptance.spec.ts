@@ -61,7 +61,7 @@ test('3. a worker is added to the empty list', async ({ user }) => {
   await user.tap('Workers');
   await user.sees('Register workers to pick them on jobs');
   await user.addWorker('Min', '01012345678');
-  await user.sees('Min', '01012345678');
+  await user.sees('Min', '010-1234-5678');
 });
 
 test('4. a job marks its date with a blue semicircle until it is deleted', async ({ user }) => {

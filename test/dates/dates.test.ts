@@ -12,8 +12,8 @@ import {
 } from '../../src/domain/dates';
 import { wholeMonth } from '../../src/domain/period';
 import { formatPhotoTime, timeTaken } from '../../src/domain/photoRules';
+import { phoneWithVersion1 } from '../support/fixtures';
 import { addJob, unlocked } from '../support/runningApp';
-import { phoneWithVersion1 } from '../support/version1';
 
 const local = (text) => new Date(text).getTime();
 

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { TEST_LOGIN } from '../../dev/testLogin';
+import { version1Backup } from '../support/fixtures';
 import { holdAt } from '../support/holdAt';
 import {
   button,
@@ -14,7 +15,6 @@ import {
   unlock,
 } from '../support/onScreen';
 import { MINUTE, ownedPhone } from '../support/runningApp';
-import { version1Backup } from '../support/version1';
 
 const { password, phone: number } = TEST_LOGIN;
 const firstOnSheet = () => within(screen.getByTestId('sheet')).getAllByRole('button')[0];

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { TEST_LOGIN } from '../../dev/testLogin';
+import { version1Backup } from '../support/fixtures';
 import {
   button,
   everythingMounted,
@@ -19,7 +20,6 @@ import {
 } from '../support/onScreen';
 import { MINUTE, ownedPhone } from '../support/runningApp';
 import { TestPhone } from '../support/TestPhone';
-import { version1Backup } from '../support/version1';
 
 const { password, phone: number } = TEST_LOGIN;
 

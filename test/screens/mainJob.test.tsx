@@ -12,9 +12,10 @@ import {
   openUnlocked,
   sees,
   tap,
+  unlock,
   until,
 } from '../support/onScreen';
-import { ownedPhone } from '../support/runningApp';
+import { MINUTE, ownedPhone } from '../support/runningApp';
 import { TestPhone } from '../support/TestPhone';
 
 const marks = () => screen.queryAllByTestId(/^mark-/).map((mark) => mark.props.testID);
@@ -99,7 +100,8 @@ test('two workers of one name show their contacts, and a deleted one can still b
   await tap('Min (010-0000-0002)', /^이하늘 \(deleted\)/);
   await fill({ 'Labour cost': '77' });
   await tap('Add (Modify)');
-  sees('이하늘 (deleted)', '₩77');
+  expect(button('이하늘 (deleted)')).toBeOnTheScreen();
+  sees('₩77');
 });
 
 test('the dropdown’s list, which would stay above the cover, closes in the background', async () => {
@@ -107,4 +109,16 @@ test('the dropdown’s list, which would stay above the cover, closes in the bac
   await tap(/January 13,/, /Profit/, 'Workers on this job', 'Worker');
   expect(everythingMounted()).toContain('Saved workers');
   await leaveApp(phone, () => expect(everythingMounted()).not.toContain('Saved workers'));
+});
+
+test('Calendar reminds of a backup until it is put off, or a file is made', async () => {
+  const phone = await openUnlocked(await ownedPhone({ jobs: 20 }));
+  await tap('Later');
+  expect(screen.queryByText('Time for a backup')).toBeNull();
+  await leaveApp(phone, () => phone.pass(7 * 1440 * MINUTE));
+  await unlock();
+  await tap('Time for a backup', 'Create backup', 'Done');
+  sees(/Jan 21, 2027/);
+  await tap('Back');
+  expect(screen.queryByText('Time for a backup')).toBeNull();
 });

@@ -4,9 +4,9 @@ import { screen } from '@testing-library/react-native';
 
 import { setErrorReporter } from '../../src/domain/errors';
 import { spoilPage } from '../support/damage';
+import { version1Backup } from '../support/fixtures';
 import { leaveApp, openApp, openUnlocked, sees, settle, tap, unlock } from '../support/onScreen';
 import { MINUTE, ownedPhone } from '../support/runningApp';
-import { version1Backup } from '../support/version1';
 
 let reported;
 beforeEach(() => {

@@ -1,4 +1,5 @@
 import { TEST_LOGIN } from '../../dev/testLogin';
+import { version1Backup } from '../support/fixtures';
 import { holdAt } from '../support/holdAt';
 import {
   addJob,
@@ -16,7 +17,6 @@ import {
   unlocked,
 } from '../support/runningApp';
 import { TestPhone } from '../support/TestPhone';
-import { version1Backup } from '../support/version1';
 
 const { password, phone: number } = TEST_LOGIN;
 const RESET = { phone: number, password: `${password} 2`, confirmation: `${password} 2` };

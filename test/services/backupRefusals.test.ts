@@ -2,6 +2,7 @@ import { gzipSync } from 'node:zlib';
 
 import fc from 'fast-check';
 
+import { version1Backup } from '../support/fixtures';
 import {
   leftoversOn,
   ownedPhone,
@@ -10,7 +11,6 @@ import {
   settled,
   unlocked,
 } from '../support/runningApp';
-import { version1Backup } from '../support/version1';
 
 const GOOD = version1Backup();
 let app, before, databaseSize;

@@ -1,3 +1,4 @@
+import { version1Backup } from '../support/fixtures';
 import {
   addJob,
   addWorker,
@@ -10,7 +11,6 @@ import {
   TODAY,
   unlocked,
 } from '../support/runningApp';
-import { version1Backup } from '../support/version1';
 
 const DAY = 1440 * MINUTE;
 const firstId = (app, table) => app.phone.sql(`SELECT id FROM ${table}`)[0].id;

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { cleanLine, cleanText } from '../../src/domain/text';
 import { drawPhoto } from '../support/drawPhoto';
+import { version1Backup } from '../support/fixtures';
 import { holdAt } from '../support/holdAt';
 import {
   addJob,
@@ -15,7 +16,6 @@ import {
   unlocked,
 } from '../support/runningApp';
 import { TestPhone } from '../support/TestPhone';
-import { version1Backup } from '../support/version1';
 
 /** A new phone whose files arrive at most `size` bytes at a time. */
 function newPhoneReading(size: number) {

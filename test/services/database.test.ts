@@ -3,20 +3,34 @@ import fs from 'node:fs';
 import { TEST_LOGIN } from '../../dev/testLogin';
 import { crewNames } from '../../src/domain/crew';
 import { explain } from '../../src/domain/errors';
-import { launch, launcherOn, ownedPhone, recordsOn, restore } from '../support/runningApp';
+import {
+  backupOfVersion2,
+  phoneWithVersion2,
+  phoneWithVersion1,
+  version1Backup,
+} from '../support/fixtures';
+import {
+  launch,
+  launcherOn,
+  ownedPhone,
+  recordsOn,
+  restore,
+  shownPhotos,
+} from '../support/runningApp';
 import { TestPhone } from '../support/TestPhone';
-import { phoneWithVersion1, version1Backup } from '../support/version1';
 
-describe('files from version 1', () => {
-  const fromBackup = async () => {
+describe('files from released versions', () => {
+  const fromBackup = async (backup = version1Backup()) => {
     const app = await launch(new TestPhone());
-    await restore(app, version1Backup());
+    await restore(app, backup);
     return app;
   };
 
   test.each([
-    ['database', () => launch(phoneWithVersion1())],
-    ['backup', fromBackup],
+    ['database of 1.0', () => launch(phoneWithVersion1())],
+    ['backup of 1.0', fromBackup],
+    ['database of 1.1', () => launch(phoneWithVersion2())],
+    ['backup of 1.1', () => fromBackup(backupOfVersion2())],
   ])('the %s opens whole', async (_kind, open) => {
     const app = await open();
     await app.lock.unlock(TEST_LOGIN.password);
@@ -33,7 +47,7 @@ describe('files from version 1', () => {
       income: 800_000,
       labour: 650_000,
     });
-    expect((await app.photos.ofJob(jobs[0].id)).stored).toMatchObject([
+    expect(await shownPhotos(app, jobs[0].id)).toMatchObject([
       { width: 60, takenAt: '2026-12-31T22:30:00.000Z', uri: expect.any(String) },
       { width: 20, uri: expect.any(String) },
     ]);
@@ -44,6 +58,20 @@ describe('files from version 1', () => {
     expect(await app.documents.open(id)).toMatchObject({
       title: '자재',
       body: 'Primer 2통\nC:\\quotes',
+    });
+  });
+
+  test('1.1’s files keep a photo that had no time, and its database a renamed job’s draft', async () => {
+    const apps = [await launch(phoneWithVersion2()), await fromBackup(backupOfVersion2())];
+    for (const { search } of apps) {
+      const [job] = await search.jobs(await search.wordsOf('보수 옥상'), { after: null, limit: 1 });
+      expect(job.photos).toMatchObject([{ width: 30, timeSource: 'import' }]);
+    }
+    const [{ jobs, ledger }] = apps;
+    const [draft] = (await ledger.agenda('2027-01-31')).drafts;
+    expect(await ledger.job(await jobs.saveAsNew(draft.id, draft))).toMatchObject({
+      name: 'Café Ｂ１',
+      photos: [{ width: 30 }],
     });
   });
 

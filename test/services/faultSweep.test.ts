@@ -1,5 +1,6 @@
 import { TEST_LOGIN } from '../../dev/testLogin';
 import { drawPhoto } from '../support/drawPhoto';
+import { version1Backup } from '../support/fixtures';
 import {
   backUp,
   launch,
@@ -10,7 +11,6 @@ import {
   restore,
   TODAY,
 } from '../support/runningApp';
-import { version1Backup } from '../support/version1';
 
 const DRAFT = { id: '00000000-0000-4000-8000-000000000001', workDate: TODAY };
 const TYPED = { name: '욕실', details: 'Second coat', income: '500,000' };

@@ -1,5 +1,5 @@
+import { phoneWithVersion1 } from '../support/fixtures';
 import { launch, launcherOn, recordsOn } from '../support/runningApp';
-import { phoneWithVersion1 } from '../support/version1';
 
 const namesFound = async (app, typed) =>
   [...(await app.search.jobs(await app.search.wordsOf(typed), { after: null, limit: 9 }))].map(

@@ -3,7 +3,15 @@ import fs from 'node:fs';
 import { formatInstant } from '../../src/domain/dates';
 import { drawPhoto } from '../support/drawPhoto';
 import { holdAt } from '../support/holdAt';
-import { addJob, launch, leftoversOn, restart, TODAY, unlocked } from '../support/runningApp';
+import {
+  addJob,
+  launch,
+  leftoversOn,
+  restart,
+  shownPhotos,
+  TODAY,
+  unlocked,
+} from '../support/runningApp';
 
 let app, slot, jpeg;
 
@@ -23,7 +31,7 @@ test('a photo on a nameless draft still shows after a kill and a new storage pat
   await add(jpeg);
   const later = await restart(app.phone.snapshot());
   const day = await later.ledger.dayReader(TODAY)();
-  const { stored } = await later.photos.ofJob(day.slot.id);
+  const stored = await shownPhotos(later, day.slot.id);
   expect(stored).toMatchObject([
     { width: 60, height: 40, uri: expect.stringContaining(later.phone.root) },
   ]);
@@ -64,7 +72,8 @@ test('the sweep spares a file whose row is still to come', async () => {
   await hold.reached;
   await app.sweeper.sweep();
   hold.release();
-  expect((await adding).stored).toMatchObject([{ uri: expect.any(String) }]);
+  await adding;
+  expect(await shownPhotos(app, slot.id)).toMatchObject([{ uri: expect.any(String) }]);
 });
 
 test('one bad file fails alone, with its reason', async () => {
@@ -137,8 +146,8 @@ test.each([1, 0])(
 
 test('a photo whose file has gone is listed without an address, and can be removed', async () => {
   const [photo] = (await add(jpeg)).stored;
-  fs.rmSync(photo.uri);
-  expect((await app.photos.ofJob(slot.id)).stored).toMatchObject([{ uri: null }]);
+  fs.rmSync(await app.photos.locate(photo.file));
+  expect(await shownPhotos(app, slot.id)).toMatchObject([{ uri: null }]);
   await app.photos.remove(photo.id);
   expect((await app.photos.ofJob(slot.id)).stored).toEqual([]);
 });

@@ -3,8 +3,8 @@ import fs from 'node:fs';
 import { TEST_LOGIN } from '../../dev/testLogin';
 import { beginRecovery, onDamageScreen, photoNames, recover, spoilPage } from '../support/damage';
 import { drawPhoto } from '../support/drawPhoto';
+import { phoneWithVersion1, version1Backup } from '../support/fixtures';
 import { launch, launcherOn, ownedPhone, recordsOn, TODAY } from '../support/runningApp';
-import { phoneWithVersion1, version1Backup } from '../support/version1';
 
 const zeroAll = (page) => page.fill(0);
 const diskOf = (phone) => phone.files().map((file) => [file, phone.read(file).toString('base64')]);

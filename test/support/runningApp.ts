@@ -65,6 +65,14 @@ export async function addWorker(app: RunningApp, name: string) {
   return id;
 }
 
+/** A job's photos, each with the address that a screen would draw it from. */
+export async function shownPhotos({ photos }: RunningApp, jobId: string) {
+  const { stored } = await photos.ofJob(jobId);
+  return Promise.all(
+    stored.map(async (photo) => ({ ...photo, uri: await photos.locate(photo.file) })),
+  );
+}
+
 /** Waits until the backup or restore needs the user again. */
 export function settled({ backup }: Pick<RunningApp, 'backup'>) {
   return new Promise((resolve) => {

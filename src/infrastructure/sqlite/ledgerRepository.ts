@@ -3,7 +3,6 @@ import type { Totals } from '../../domain/figures';
 import type { SqlDriver, SqlValue } from '../../domain/ports/database';
 import type { LedgerRepository } from '../../domain/ports/repositories';
 import type { LoggedJob, Participant, Photo } from '../../domain/records';
-import { fold } from '../../domain/searchWords';
 
 const LOGGED_JOBS = `
   SELECT position, ${fieldsOf('jobs')},
@@ -54,8 +53,10 @@ export function ledgerRepository(driver: SqlDriver): LedgerRepository {
       while (found.length < names) {
         const [job] = await selectJobs(
           driver,
-          `WHERE work_date < ? AND folded_name NOT IN ${placeholders(found.length)} ${NEWEST_FIRST} LIMIT 1`,
-          [date, ...found.map(({ name }) => fold(name))],
+          `WHERE work_date < ?
+           AND folded_name NOT IN (SELECT folded_name FROM jobs WHERE id IN ${placeholders(found.length)})
+           ${NEWEST_FIRST} LIMIT 1`,
+          [date, ...found.map(({ id }) => id)],
         );
         if (job === undefined) break;
         found.push(job);

@@ -4,8 +4,8 @@ import { CountsCard } from './CountsCard';
 import { Button } from '../../components/buttons/Button';
 import { Notice } from '../../components/notices/Notice';
 import { Sheet } from '../../components/sheets/Sheet';
-import { countsInWords } from '../../domain/countsInWords';
 import { formatInstant } from '../../domain/dates';
+import { countsInWords } from '../../domain/text';
 import type { RestoreOffer } from '../../services/backup/backupSteps';
 
 function replacementWarning({ drafts, ...changed }: RestoreOffer['atStake']): string {

@@ -1,6 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BackupReminder } from './BackupReminder';
 import { DayAgenda } from './DayAgenda';
 import { FailedPhotoRow } from './FailedPhotoRow';
 import { Greeting } from './Greeting';
@@ -80,6 +81,7 @@ export function CalendarScreen({ navigation, route }: ScreenProps<'Calendar'>): 
           onToday={() => select(today)}
         />
       </Card>
+      <BackupReminder onOpen={() => navigation.navigate('Backup')} />
       {monthView.latest?.logIsEmpty === false && (
         <MonthFigures
           month={month}

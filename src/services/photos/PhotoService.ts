@@ -5,14 +5,9 @@ import type { JobSlot, Photo } from '../../domain/records';
 import { timestamp, type Context } from '../context';
 import type { ImportProgress, PhotoImporter } from './PhotoImporter';
 
-export interface ShownPhoto extends Photo {
-  /** Null when the file has gone. */
-  uri: string | null;
-}
-
 export interface JobPhotos {
   jobId: string;
-  stored: ShownPhoto[];
+  stored: Photo[];
   arriving: ImportProgress[];
   failed: ImportProgress[];
   freeSlots: number;
@@ -26,14 +21,10 @@ export class PhotoService {
   ) {}
 
   async ofJob(jobId: string): Promise<JobPhotos> {
-    const { database, files } = this.context;
     // Imports are listed first, so one that finishes meanwhile is still seen exactly once.
     const imports = this.importer.ofJob(jobId);
-    const rows = await database.read(({ photos }) => photos.ofJob(jobId));
-    const stored = await Promise.all(
-      rows.map(async (photo) => ({ ...photo, uri: await files.kept.locate(photo.file) })),
-    );
-    const unfinished = imports.filter((item) => !rows.some((photo) => photo.id === item.id));
+    const stored = await this.context.database.read(({ photos }) => photos.ofJob(jobId));
+    const unfinished = imports.filter((item) => !stored.some((photo) => photo.id === item.id));
     const arriving = unfinished.filter((item) => item.failure === null);
     const failed = unfinished.filter((item) => item.failure !== null);
     const freeSlots = Math.max(0, PHOTOS_PER_JOB - stored.length - arriving.length);

@@ -1,8 +1,8 @@
 import { setDatabaseAside, settleSpare, spareName } from './spareLog';
-import { countsInWords } from '../../domain/countsInWords';
 import { bestEffort } from '../../domain/errors';
 import type { Database, Losses, Salvage } from '../../domain/ports/database';
 import { DAMAGED_FOLDER } from '../../domain/storageLayout';
+import { countsInWords } from '../../domain/text';
 import { Restore } from '../backup/Restore';
 import { StepRunner } from '../backup/StepRunner';
 import type { Context } from '../context';
