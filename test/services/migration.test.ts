@@ -15,6 +15,10 @@ async function expectWholeAndSearchable(phone) {
     { date: '2027-01-01' },
     { date: '2027-01-31' },
   ]);
+  const [job] = (await app.ledger.agenda('2027-01-31')).jobs;
+  expect((await app.crew.open(job.id)).workers[0].usualPay).toBe(
+    recordsOn(phone).participants[0].labor_cost,
+  );
   await app.close();
 }
 

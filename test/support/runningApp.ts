@@ -105,7 +105,9 @@ export async function restore(app: RunningApp, bytes: Buffer | string) {
 /** Every record in order, with each photo's bytes in place of its location. */
 export function recordsOn(phone: TestPhone) {
   const rows = (table) =>
-    phone.sql(`SELECT * FROM ${table} ORDER BY position`).map(({ position, ...row }) => row);
+    phone
+      .sql(`SELECT * FROM ${table} ORDER BY position`)
+      .map(({ position, job_position, ...row }) => row);
   const digest = (file) =>
     createHash('md5')
       .update(phone.read(`kept/${file}`))
