@@ -12,9 +12,9 @@ import { PHONE, SCREEN_SIZES } from '../browser/screenSizes';
 import { TOUR_TIME, tours } from '../browser/tours';
 
 const GUIDE_PICTURES = {
-  overview: ['calendar', 'day-jobs', 'participants', 'statistics'],
+  overview: ['calendar', 'day-jobs', 'participants', 'by-worker'],
   lock: ['setup', 'login', 'forgot-password', 'settings'],
-  jobs: ['repeat', 'copy', 'search', 'photo-viewer'],
+  jobs: ['repeat', 'copy', 'search', 'search-photos'],
   backup: ['backup', 'backup-ready', 'restore', 'restored'],
 };
 const SETTLE_MS = 450;

@@ -122,3 +122,13 @@ test('Calendar reminds of a backup until it is put off, or a file is made', asyn
   await tap('Back');
   expect(screen.queryByText('Time for a backup')).toBeNull();
 });
+
+test('a worker is not registered twice, and the refusal ends once the text changes', async () => {
+  await openUnlocked(await ownedPhone({ jobs: 1 }));
+  await tap('Workers', 'Add worker');
+  await fill({ Name: 'Min', Contact: '01000000001' });
+  await tap('Save');
+  sees('Min is registered already');
+  await fill({ Contact: '' });
+  expect(screen.queryByText('Min is registered already')).toBeNull();
+});

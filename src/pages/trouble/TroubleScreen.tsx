@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/buttons/Button';
 import { TextLink } from '../../components/buttons/TextLink';
 import { Card } from '../../components/cards/Card';
+import { InView } from '../../components/frames/InView';
 import { Screen } from '../../components/frames/Screen';
 import { Welcome } from '../../components/frames/Welcome';
 
@@ -36,11 +37,13 @@ export function TroubleScreen({
       <Welcome title={title} caption={caption} airy={!children} />
       {children}
       {showsCause ? (
-        <Card>
-          <AppText variant="caption" selectable>
-            {cause}
-          </AppText>
-        </Card>
+        <InView when>
+          <Card>
+            <AppText variant="caption" selectable>
+              {cause}
+            </AppText>
+          </Card>
+        </InView>
       ) : (
         <TextLink label="Details" onPress={() => setShowsCause(true)} />
       )}
