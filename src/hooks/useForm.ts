@@ -39,8 +39,10 @@ export function useForm<Name extends string>(
   rules: Rules<unknown>,
   values: Record<Name, string>,
   setValues: (values: Record<Name, string>) => void,
+  /** As for `useAction`. */
+  subject?: unknown,
 ): Form<Name> {
-  const action = useAction();
+  const action = useAction(subject);
   const [inputs] = useState(() => new Map<string, TextInput | null>());
   const [revealed, setRevealed] = useState<string[]>([]);
   const problems = useMemo(() => problemsWith(rules, values), [rules, values]);

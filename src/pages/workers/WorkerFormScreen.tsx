@@ -26,10 +26,7 @@ function WorkerForm({ id, worker, jobCount }: WorkerView & { id: string }): Reac
   const saved = { name: worker?.name ?? '', contact: worker?.contact ?? '' };
   const [values, setValues] = useRetainedState('values', saved);
   const [deleting, setDeleting] = useRetainedState('deleting', false);
-  const form = useForm(workerRules, values, (typed) => {
-    setValues(typed);
-    form.clearFailure();
-  });
+  const form = useForm(workerRules, values, setValues, values);
   const guard = useLeaveGuard(values.name !== saved.name || values.contact !== saved.contact);
 
   const finish = (message: string): void => {
