@@ -8,14 +8,14 @@ onBothPhones(() => {
     await user.tap('Workers', 'Add worker');
     await user.fill({ Name: 'Min' });
     await user.doubleTap('Save');
-    await user.sees('1 worker', 'Worker saved');
+    await user.sees('Worker saved', '1 worker');
     await user.tap('Back');
     await expect(user.byId('toast')).toHaveCount(0, { timeout: 1000 });
 
     await user.tap('Settings', 'Name and mobile number');
     await user.fill({ Name: 'Doyun', Password: TEST_LOGIN.password });
     await user.doubleTap('Save');
-    await user.sees('Settings', 'Details saved');
+    await user.sees('Details saved', 'Settings');
   });
 
   test('nor does it reach what a sheet covered, or a row that moved', async ({ veteran: user }) => {
