@@ -114,8 +114,19 @@ test('a double tap on Delete photo only asks', async ({ veteran }) => {
 test.describe('with fingers', () => {
   test.use({ hasTouch: true });
 
-  test('the viewer swipes, pinches and double-taps', async ({ veteran }) => {
-    await veteran.tap(/January 18,/, /Profit/, 'Photo 1');
+  test('the viewer pinches, keeps its zoom as a photo arrives, double-taps and swipes', async ({
+    veteran,
+  }) => {
+    // The import waits at its first read of the picked file.
+    await veteran.page.evaluate(() => {
+      const read = window.fetch;
+      const released = new Promise((resolve) => (window.releaseImport = resolve));
+      window.fetch = (address) => released.then(() => read(address));
+    });
+    await veteran.tap(/January 18,/, /Profit/, 'Add photo');
+    await veteran.pickFiles('Album', asFile(await drawPhoto().toBuffer()));
+    await veteran.tap('Photo 1');
+    await veteran.sees('1 / 3');
     const images = veteran.byId('photo-pager').locator('img');
     const widest = () =>
       images.evaluateAll((all) =>
@@ -135,6 +146,10 @@ test.describe('with fingers', () => {
       ],
     );
     await expect.poll(widest).toBeGreaterThan(600);
+    await veteran.page.evaluate('releaseImport()');
+    await veteran.sees('1 / 4');
+    await veteran.page.waitForTimeout(500);
+    expect(await widest()).toBeGreaterThan(600);
     await expect(async () => {
       await veteran.page.mouse.dblclick(195, 420);
       await expect.poll(widest, { timeout: 3000 }).toBe(390);
@@ -144,7 +159,7 @@ test.describe('with fingers', () => {
       [370, 420],
       [20, 420],
     ]);
-    await veteran.sees('2 / 3');
+    await veteran.sees('2 / 4');
   });
 });
 

@@ -348,7 +348,7 @@ test('while the next day loads, nothing is typed into, saved to or deleted from 
   sees('Thu, Jan 14, 2027');
 });
 
-test('the viewer keeps its pager, and so its zoom, when another photo arrives', async () => {
+test('the viewer keeps its pager when another photo arrives, and says when that was added', async () => {
   const phone = await onYesterdaysJob();
   const hold = holdAt(phone, 'resizePhoto');
   phone.willPick(await drawPhoto().toBuffer());

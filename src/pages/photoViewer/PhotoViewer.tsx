@@ -73,7 +73,7 @@ export function PhotoViewer({
           </AppText>
         </View>
       )}
-      {count > 1 && (
+      {photo && (
         <View style={layout.tightRow}>
           <StepButtons
             unit="photo"
