@@ -8,6 +8,7 @@ export const PHOTOS_PER_JOB = 10;
 /** A refusal can outlast the count that caused it, so it states the rule. */
 export const PHOTO_LIMIT = `A job holds at most ${PHOTOS_PER_JOB} photos.`;
 export const PHOTOS_PER_SHARE = 100;
+export const SHARE_LIMIT = `One share holds up to ${PHOTOS_PER_SHARE} photos`;
 export const JPEG_QUALITY = 0.7;
 const LONGEST_SIDE = 1600;
 

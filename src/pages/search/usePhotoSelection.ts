@@ -1,5 +1,5 @@
 import { Refusal } from '../../domain/errors';
-import { PHOTOS_PER_SHARE } from '../../domain/photoRules';
+import { PHOTOS_PER_SHARE, SHARE_LIMIT } from '../../domain/photoRules';
 import type { SearchWord } from '../../domain/searchWords';
 import { useTapShield } from '../../feedback/TapShield';
 import { useAction, type Action } from '../../hooks/useAction';
@@ -16,8 +16,6 @@ export interface PhotoSelection extends Pick<Action, 'failure'> {
   chooseAll: () => void;
 }
 
-const LIMIT = `One share holds up to ${PHOTOS_PER_SHARE} photos`;
-
 export function usePhotoSelection(words: SearchWord[]): PhotoSelection {
   const { search } = useServices();
   const [chosen, setChosen] = useRetainedState<PhotoRef[] | null>('chosen', null);
@@ -27,7 +25,7 @@ export function usePhotoSelection(words: SearchWord[]): PhotoSelection {
 
   const choose = async (photos: PhotoRef[], ifTooMany: string): Promise<void> => {
     setChosen(photos.slice(0, PHOTOS_PER_SHARE));
-    if (photos.length > PHOTOS_PER_SHARE) throw new Refusal(LIMIT, ifTooMany);
+    if (photos.length > PHOTOS_PER_SHARE) throw new Refusal(SHARE_LIMIT, ifTooMany);
   };
 
   return {

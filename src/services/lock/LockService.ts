@@ -1,4 +1,4 @@
-import { DamagedLog, LockedOut, Refusal, WrongSecret } from '../../domain/errors';
+import { DamagedLog, LockedOut, Refusal, reportError, WrongSecret } from '../../domain/errors';
 import { phoneDigits } from '../../domain/fieldRules';
 import {
   nextLockState,
@@ -102,14 +102,17 @@ export class LockService {
         this.send({ type: 'left' });
         departureSaved = this.inOrder(() => departures.save(departure)).then(
           () => true,
-          () => false,
+          (error: unknown) => {
+            reportError(error);
+            return false;
+          },
         );
       } else if (appState === 'foreground' && departureSaved !== null) {
         const saved = departureSaved;
         departureSaved = null;
         void this.inOrder(async () => {
           // An absence of unknown length locks.
-          const departure = (await saved) ? await departures.load().catch(() => null) : null;
+          const departure = ((await saved) && (await departures.load().catch(reportError))) || null;
           this.send({ type: 'returned', departure });
         });
       }

@@ -1,7 +1,12 @@
 import { jobOrDraft } from './jobOrDraft';
 import { formatDate } from '../../domain/dates';
 import { bestEffort, Refusal } from '../../domain/errors';
-import { PHOTOS_PER_SHARE, sharedPhotoNames, type NumberedPhoto } from '../../domain/photoRules';
+import {
+  PHOTOS_PER_SHARE,
+  SHARE_LIMIT,
+  sharedPhotoNames,
+  type NumberedPhoto,
+} from '../../domain/photoRules';
 import type { Repositories } from '../../domain/ports/repositories';
 import type { Photo } from '../../domain/records';
 import { EXPORTS_FOLDER } from '../../domain/storageLayout';
@@ -48,8 +53,7 @@ export class PhotoShareService {
 
   /** Gives the copies still to go: none, unless the share sheet takes only one file at a time. */
   async share(refs: PhotoRef[]): Promise<string[]> {
-    if (refs.length > PHOTOS_PER_SHARE)
-      throw new Refusal(`One share holds up to ${PHOTOS_PER_SHARE} photos`);
+    if (refs.length > PHOTOS_PER_SHARE) throw new Refusal(SHARE_LIMIT);
     const { sessionId } = this.lock.state.get();
     const chosen = await this.context.database.read((repositories) => numbered(repositories, refs));
     const copies = await this.sweeper.keepAwayDuring(() => this.copy(chosen));
