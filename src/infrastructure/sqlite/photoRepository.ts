@@ -2,7 +2,8 @@ import { columnsOf, fieldsOf, firstRow, oneNumber, placeholders, valuesOf } from
 import type { SqlDriver } from '../../domain/ports/database';
 import type { PhotoRepository } from '../../domain/ports/repositories';
 
-const PHOTOS = `SELECT ${fieldsOf('photos', { jobId: 'coalesce(job_id, draft_id)' })} FROM photos`;
+export const PHOTO_FIELDS = fieldsOf('photos', { jobId: 'coalesce(job_id, draft_id)' });
+const PHOTOS = `SELECT ${PHOTO_FIELDS} FROM photos`;
 
 export function photoRepository(driver: SqlDriver): PhotoRepository {
   return {

@@ -1,4 +1,5 @@
 import { isDamage } from './openDatabase';
+import { PHOTO_FIELDS } from './photoRepository';
 import { column, columnsOf, fieldsOf, oneNumber, type FIELDS } from './tables';
 import type { SqlDriver } from '../../domain/ports/database';
 
@@ -23,8 +24,7 @@ async function selectFrom(driver: SqlDriver, table: RecordTableName): Promise<st
   const stored = await column<string>(driver, 'SELECT name FROM pragma_table_info(?)', [table]);
   const added = columnsOf(table).filter((name) => !stored.includes(name));
   const content = ["''", ...stored.filter((name) => !name.startsWith('folded_'))];
-  const fields =
-    table === 'photos' ? fieldsOf(table, { jobId: 'coalesce(job_id, draft_id)' }) : fieldsOf(table);
+  const fields = table === 'photos' ? PHOTO_FIELDS : fieldsOf(table);
   return `
     SELECT ${fields}, position, instr(CAST(concat(${content.join()}) AS BLOB), x'00') AS hasZeros
     FROM (SELECT ${['*', ...added.map((name) => `NULL AS ${name}`)].join()} FROM ${table} NOT INDEXED)`;
