@@ -75,6 +75,16 @@ test('the warning counts what was added, edited or repaid since the backup, and 
   });
 });
 
+test('the warning counts a draft whose only photo could not be stored', async () => {
+  const app = await unlocked(await fullPhone());
+  app.phone.willPickFile(await backUp(app));
+  app.phone.willPick('not a picture');
+  await app.picker.pick({ id: app.newId(), workDate: TODAY }, 'album');
+  await app.importer.idle();
+  await app.backup.start('restore');
+  expect((await settled(app)).offer.atStake.drafts).toBe(true);
+});
+
 describe.each([
   ['backup', 'readBase64', 'written'],
   ['restore', 'writeBase64', 'checked'],

@@ -36,8 +36,6 @@ export interface ArchiveRepository {
   counts(): Promise<Counts>;
   /** A draft counts: it can hold the only copy of a photo. */
   hasRecords(): Promise<boolean>;
-  /** Whether any draft holds text or a photo. */
-  hasDrafts(): Promise<boolean>;
   /** When the first job was logged. */
   firstJobAt(): Promise<Instant | null>;
   storedBytes(): Promise<number>;

@@ -28,12 +28,6 @@ export function archiveRepository(driver: SqlDriver): ArchiveRepository {
         `SELECT EXISTS (SELECT 1 FROM jobs) OR EXISTS (SELECT 1 FROM workers)
            OR EXISTS (SELECT 1 FROM documents) OR EXISTS (SELECT 1 FROM drafts)`,
       )) === 1,
-    hasDrafts: async () =>
-      (await oneNumber(
-        driver,
-        `SELECT EXISTS (SELECT 1 FROM drafts WHERE name || details || income <> '')
-           OR EXISTS (SELECT 1 FROM photos WHERE draft_id IS NOT NULL)`,
-      )) === 1,
     firstJobAt: async () =>
       (await column<string>(driver, 'SELECT created_at FROM jobs ORDER BY position LIMIT 1'))[0] ??
       null,

@@ -27,10 +27,10 @@ export function restoreOffer(
   { database }: Context,
   { createdAt, counts }: Omit<RestoreOffer, 'atStake'>,
 ): Promise<BackupStep> {
-  return database.read(async ({ archive }) => {
+  return database.read(async ({ archive, drafts }) => {
     const atStake = {
       ...(await archive.changedSince(createdAt)),
-      drafts: await archive.hasDrafts(),
+      drafts: (await drafts.unsaved()).length > 0,
     };
     return { kind: 'checked', offer: { createdAt, counts, atStake } };
   });

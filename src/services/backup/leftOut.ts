@@ -10,7 +10,7 @@ export interface LeftOut {
 }
 
 export async function findLeftOut(
-  { jobs, archive }: Repositories,
+  { jobs, drafts }: Repositories,
   photos: { jobId: string }[],
 ): Promise<LeftOut> {
   const saved = new Map<string, Job>();
@@ -22,6 +22,6 @@ export async function findLeftOut(
   return {
     photos: ofSavedJobs,
     ofJobs: [...saved.values()].map(({ name, workDate }) => ({ name, workDate })),
-    drafts: ofSavedJobs < photos.length || (await archive.hasDrafts()),
+    drafts: ofSavedJobs < photos.length || (await drafts.unsaved()).length > 0,
   };
 }
